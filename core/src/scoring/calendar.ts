@@ -1,0 +1,54 @@
+/**
+ * Team dates, as 'YYYY-MM-DD'. Functions that take a `timeZone` run on the server only: Hermes
+ * lacks the Intl features that they need.
+ */
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
+const SCHOOL_DAYS_PER_WEEK = 5;
+
+function formatUtcDate(instant: number): string {
+  return new Date(instant).toISOString().slice(0, 10);
+}
+
+/** Returns 0 for Monday through 6 for Sunday. */
+function getWeekdayIndex(date: string): number {
+  return (new Date(date).getUTCDay() + 6) % 7;
+}
+
+export function shiftDate(date: string, dayCount: number): string {
+  return formatUtcDate(Date.parse(date) + dayCount * millisecondsInDay);
+}
+
+export function getWeekStartDate(date: string): string {
+  return shiftDate(date, -getWeekdayIndex(date));
+}
+
+export function isSchoolDay(date: string, noSchoolDates: ReadonlySet<string>): boolean {
+  return getWeekdayIndex(date) < SCHOOL_DAYS_PER_WEEK && !noSchoolDates.has(date);
+}
+
+export function getNextSchoolDay(date: string, noSchoolDates: ReadonlySet<string>): string {
+  let nextDate = shiftDate(date, 1);
+  while (!isSchoolDay(nextDate, noSchoolDates)) nextDate = shiftDate(nextDate, 1);
+  return nextDate;
+}
+
+export function getTeamDate(instant: number, timeZone: string): string {
+  return formatUtcDate(instant + tzOffset(timeZone, new Date(instant)) * millisecondsInMinute);
+}
+
+export function getDayStart(date: string, timeZone: string): number {
+  const utcDate = new Date(date);
+  return new TZDate(
+    utcDate.getUTCFullYear(),
+    utcDate.getUTCMonth(),
+    utcDate.getUTCDate(),
+    timeZone,
+  ).getTime();
+}
+
+/** Returns the first instant after `date`. */
+export function getDayEnd(date: string, timeZone: string): number {
+  return getDayStart(shiftDate(date, 1), timeZone);
+}

@@ -1,0 +1,48 @@
+import { LIMITS } from '../limits';
+import type { ScoredAward } from '../records/award';
+import type { PlayerStats, StatsWithBadges } from '../records/stats';
+import type { ScoringSettings } from '../records/team';
+import { getTeamDate } from './calendar';
+import { computePeriodStats } from './periods';
+import { computeRatingStats, DEFAULT_RATING_SCALE, sortByCreation } from './ratings';
+import { computeStreakStats, NO_STREAK } from './streaks';
+
+/** The stats of a player who has no stats document. */
+export const ZERO_STATS: StatsWithBadges = {
+  ...computeRatingStats([], DEFAULT_RATING_SCALE),
+  ...NO_STREAK,
+  dayPoints: 0,
+  dayExpiresAt: 0,
+  weekPoints: 0,
+  weekStartOvr: 0,
+  weekExpiresAt: 0,
+  awardCount: 0,
+  lastAwardDate: null,
+  lastAwardAt: null,
+  lastIndividualAwardAt: null,
+  badgeCodes: [],
+};
+
+export function isIndividualAward(award: Pick<ScoredAward, 'batchSize'>): boolean {
+  return award.batchSize <= LIMITS.maxIndividualBatchSize;
+}
+
+interface PlayerStatsInput extends ScoringSettings {
+  /** Unrevoked awards, in any order. */
+  awards: readonly ScoredAward[];
+  now: number;
+}
+
+export function computePlayerStats({ awards, now, ...settings }: PlayerStatsInput): PlayerStats {
+  const sortedAwards = sortByCreation(awards);
+  const lastAwardAt = sortedAwards.at(-1)?.createdAt ?? null;
+  return {
+    ...computeRatingStats(sortedAwards, settings.ratingScale),
+    ...computeStreakStats(sortedAwards, settings, now),
+    ...computePeriodStats(sortedAwards, settings, now),
+    awardCount: awards.length,
+    lastAwardAt,
+    lastAwardDate: lastAwardAt === null ? null : getTeamDate(lastAwardAt, settings.timeZone),
+    lastIndividualAwardAt: sortedAwards.filter(isIndividualAward).at(-1)?.createdAt ?? null,
+  };
+}
