@@ -1,0 +1,47 @@
+import { getSeasonPath, type Award, type SeasonKey } from '@varsity99/core';
+import {
+  Timestamp,
+  type DocumentSnapshot,
+  type Firestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
+
+import { getCollection, getTeamReference } from '../shared/collections';
+
+const PAGE_SIZE = 250;
+
+/** Sets `revokedAt` on the awards that exist and lack it. The award trigger does the rest. */
+export function writeRevocations(
+  transaction: Transaction,
+  awardSnapshots: readonly DocumentSnapshot<Award>[],
+  now: number,
+): void {
+  for (const snapshot of awardSnapshots) {
+    if (snapshot.data()?.revokedAt !== null) continue;
+    transaction.update(snapshot.ref, { revokedAt: Timestamp.fromMillis(now) });
+  }
+}
+
+/** Revokes every award of one giver, a page per commit. It changes nothing in a closed season. */
+export async function revokeAwardsOfGiver(
+  db: Firestore,
+  seasonKey: SeasonKey,
+  giverMembershipId: string,
+  now: number,
+): Promise<void> {
+  const pageQuery = getCollection(db, getSeasonPath(seasonKey, 'awards'))
+    .where('giverMembershipId', '==', giverMembershipId)
+    .where('revokedAt', '==', null)
+    .limit(PAGE_SIZE);
+
+  let revokedCount: number;
+  do {
+    revokedCount = await db.runTransaction(async (transaction) => {
+      const team = (await transaction.get(getTeamReference(db, seasonKey.teamId))).data();
+      if (team?.activeSeasonId !== seasonKey.seasonId) return 0;
+      const page = await transaction.get(pageQuery);
+      writeRevocations(transaction, page.docs, now);
+      return page.size;
+    });
+  } while (revokedCount === PAGE_SIZE);
+}
