@@ -25,6 +25,14 @@ function createRecipient(award: Award): AwardRecipient {
   return { awardId: award.id, membershipId: award.playerMembershipId };
 }
 
+function includesAward(post: FeedPost | undefined, award: Award): boolean {
+  return (
+    post?.postType === 'award' &&
+    post.giverMembershipId === award.giverMembershipId &&
+    post.recipients.some((recipient) => recipient.awardId === award.id)
+  );
+}
+
 /** Creates a post with the id and content of `firstAward` that credits the players of `awards`. */
 export function createAwardPost(firstAward: Award, awards: readonly Award[]): AwardPost {
   const { id, category, points, note, isPublic, giverMembershipId, createdAt } = firstAward;
@@ -43,22 +51,35 @@ export function createAwardPost(firstAward: Award, awards: readonly Award[]): Aw
   };
 }
 
-export function writeIndividualPost(db: Firestore, transaction: Transaction, award: Award): void {
+/**
+ * Creates or deletes the post of `award`, and leaves any other post with that id alone: a batch's
+ * post outlives a first award that was deleted with its player, so the id can be used again.
+ */
+export async function syncIndividualPost(
+  db: Firestore,
+  transaction: Transaction,
+  award: Award,
+): Promise<void> {
   const reference = getPostReference(db, award);
-  if (award.revokedAt === null) transaction.set(reference, createAwardPost(award, [award]));
-  else transaction.delete(reference);
+  const post = (await transaction.get(reference)).data();
+  if (award.revokedAt === null) {
+    if (!post) transaction.create(reference, createAwardPost(award, [award]));
+  } else if (includesAward(post, award)) {
+    transaction.delete(reference);
+  }
 }
 
-function rebuildBatchPost(db: Firestore, firstAward: Award): Promise<void> {
+/** Creates the post of a batch's unrevoked public awards, unless the post exists. */
+function createBatchPost(db: Firestore, firstAward: Award): Promise<void> {
   const reference = getPostReference(db, firstAward);
   const batchQuery = getCollection(db, getSeasonPath(firstAward, 'awards'))
     .where('batchId', '==', firstAward.id)
     .where('giverMembershipId', '==', firstAward.giverMembershipId);
 
   return db.runTransaction(async (transaction) => {
-    const [teamSnapshot, postSnapshot, batchSnapshot] = await Promise.all([
+    if ((await transaction.get(reference)).exists) return;
+    const [teamSnapshot, batchSnapshot] = await Promise.all([
       transaction.get(getTeamReference(db, firstAward.teamId)),
-      transaction.get(reference),
       transaction.get(batchQuery),
     ]);
     const membersById = teamSnapshot.data()?.membersById ?? {};
@@ -66,21 +87,20 @@ function rebuildBatchPost(db: Firestore, firstAward: Award): Promise<void> {
       .map((snapshot) => snapshot.data())
       .filter((award) => hasBatchPost(award) && award.revokedAt === null)
       .filter((award) => award.playerMembershipId in membersById);
-    const reactionCount = postSnapshot.data()?.reactionCount ?? 0;
 
-    if (awards.length === 0) transaction.delete(reference);
-    else transaction.set(reference, { ...createAwardPost(firstAward, awards), reactionCount });
+    if (awards.length > 0) transaction.create(reference, createAwardPost(firstAward, awards));
   });
 }
 
 /**
  * Takes `award` out of its batch's post, and deletes a post that is left empty. It uses no
- * transaction, because undoing a team award runs it for every player at once.
+ * transaction, because undoing a team award runs it for every player at once. Returns whether the
+ * batch had a post.
  */
-export async function removeFromBatchPost(db: Firestore, award: Award): Promise<void> {
+export async function removeFromBatchPost(db: Firestore, award: Award): Promise<boolean> {
   const reference = getPostReference(db, award);
   const post = (await reference.get()).data();
-  if (post?.postType !== 'award' || post.giverMembershipId !== award.giverMembershipId) return;
+  if (post?.postType !== 'award' || post.giverMembershipId !== award.giverMembershipId) return false;
 
   try {
     await reference.update({
@@ -92,10 +112,11 @@ export async function removeFromBatchPost(db: Firestore, award: Award): Promise<
     if (!hasErrorCode(error, GrpcStatus.NOT_FOUND)) throw error;
   }
   if ((await reference.get()).data()?.playerMembershipIds.length === 0) await reference.delete();
+  return true;
 }
 
 /** The first award's event builds the batch's post, and each revoke updates it. */
 export async function syncBatchPost(db: Firestore, award: Award): Promise<void> {
-  if (award.id === award.batchId) await rebuildBatchPost(db, award);
-  else if (award.revokedAt !== null) await removeFromBatchPost(db, award);
+  const hadPost = award.revokedAt !== null && (await removeFromBatchPost(db, award));
+  if (award.id === award.batchId && !hadPost) await createBatchPost(db, award);
 }

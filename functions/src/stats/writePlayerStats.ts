@@ -5,21 +5,13 @@ import {
   listQualifiedBadges,
   type AwardLedger,
   type BadgeCode,
-  type ScoringSettings,
-  type SeasonKey,
 } from '@varsity99/core';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
+import type { SeasonContext } from '../seasons/seasonTransaction';
 import { getCollection } from '../shared/collections';
-import { getLedgerReference, type AwardsById } from './ledger';
+import { getLedgerReference, type AwardsById, type VersionedLedger } from './ledger';
 
-export interface StatsContext {
-  db: Firestore;
-  transaction: Transaction;
-  seasonKey: SeasonKey;
-  settings: ScoringSettings;
-  now: number;
-}
+export type StatsContext = Omit<SeasonContext, 'team' | 'season'>;
 
 function writeSnapshotChanges(
   { db, transaction, seasonKey }: StatsContext,
@@ -61,15 +53,16 @@ function writeEarnedBadge(
 
 /**
  * Replaces the awards of `storedLedger` with `awardsById`, and writes all that derives from them:
- * stats, OVR snapshots and newly earned badges. It reads nothing.
+ * stats, OVR snapshots and newly earned badges. It reads nothing, and the commit fails if the
+ * ledger changed after it was read.
  */
 export function writePlayerStats(
   context: StatsContext,
-  storedLedger: AwardLedger,
+  storedLedger: VersionedLedger,
   awardsById: AwardsById,
 ): void {
   const { db, transaction, seasonKey, settings, now } = context;
-  const { membershipId } = storedLedger;
+  const { membershipId, updateTime } = storedLedger;
   const awards = Object.values(awardsById);
   const stats = computePlayerStats({ ...settings, awards, now });
   const ovrByDate = computeOvrByDate(awards, settings);
@@ -78,12 +71,10 @@ export function writePlayerStats(
   );
   const badgeCodes = [...storedLedger.badgeCodes, ...newBadgeCodes];
 
-  transaction.set(getLedgerReference(db, seasonKey, membershipId), {
-    membershipId,
-    awardsJson: JSON.stringify(awardsById),
-    ovrByDate,
-    badgeCodes,
-  });
+  const ledgerReference = getLedgerReference(db, seasonKey, membershipId);
+  const ledger = { membershipId, awardsJson: JSON.stringify(awardsById), ovrByDate, badgeCodes };
+  if (updateTime) transaction.update(ledgerReference, ledger, { lastUpdateTime: updateTime });
+  else transaction.create(ledgerReference, ledger);
   transaction.set(
     getCollection(db, getSeasonPath(seasonKey, 'playerSeasonStats')).doc(membershipId),
     {

@@ -1,0 +1,40 @@
+import { findMember, isHeadCoachRole, type CallableInput } from '@varsity99/core';
+
+import { readMembership, writeMembership } from '../members/memberships';
+import { requireCaller } from '../shared/authorization';
+import type { CallContext } from '../shared/callable';
+import { createRefusal } from '../shared/errors';
+import { commitTeamChange, type TeamChange } from '../teams/teamChange';
+import { getSeasonReference } from './seasonTransaction';
+import { writeNewSeason } from './writeNewSeason';
+
+/** Skips an unknown `membershipId`: the player may have deleted their account meanwhile. */
+async function removeGraduate(change: TeamChange, membershipId: string): Promise<void> {
+  const member = findMember(change.team, membershipId);
+  if (!member) return;
+  if (member.role !== 'player') {
+    throw createRefusal('invalidInput', `graduateMembershipIds: ${membershipId} is not a player`);
+  }
+  const membership = await readMembership(change, membershipId);
+  writeMembership(change, { ...membership, status: 'removed', removalReason: 'removed' });
+}
+
+export function handleStartSeason(
+  { db, userId, now }: CallContext,
+  input: CallableInput<'startSeason'>,
+): Promise<void> {
+  const { teamId, seasonId, name, startDate, graduateMembershipIds } = input;
+
+  return commitTeamChange(db, teamId, async (change) => {
+    requireCaller(change.team, userId, isHeadCoachRole);
+    const isRepeatedCall = (await getSeasonReference(db, input).get()).exists;
+    if (isRepeatedCall) return;
+    const { activeSeasonId } = change.team;
+    if (activeSeasonId !== null) {
+      throw createRefusal('seasonStillActive', `Season ${activeSeasonId} is still active`);
+    }
+
+    await Promise.all(graduateMembershipIds.map((id) => removeGraduate(change, id)));
+    writeNewSeason(change, { id: seasonId, name, startDate }, now);
+  });
+}
