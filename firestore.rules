@@ -86,7 +86,7 @@ service cloud.firestore {
       return isMember(teamId)
         && (post.isPublic == true
           || getCallerMembershipId(teamId) in post.playerMembershipIds
-          || (post.isPublic == false && isStaff(teamId)));
+          || isStaff(teamId));
     }
 
     // Accounts
@@ -175,8 +175,7 @@ service cloud.firestore {
         allow create: if isMember(teamId) && isValidReport(request.resource.data);
       }
 
-      // Settings. Rules have no loops, so each list index is checked separately. A request may
-      // evaluate 1,000 expressions, and a full list of presets uses nearly all of them.
+      // Settings
 
       match /settings/logo {
         function isValidLogo(logo) {
@@ -190,40 +189,55 @@ service cloud.firestore {
         allow create, update: if isHeadCoach(teamId) && isValidLogo(request.resource.data);
       }
 
+      // Rules have no loops, so the next two blocks check each list index separately. A request
+      // may evaluate 1,000 expressions, and 20 elements use nearly all of them. To fit:
+      // - `padList` replaces a bounds check at each index;
+      // - one pattern checks a name's type and length. It counts code points, where core counts
+      //   UTF-16 units, so its second branch accepts a name that is one surrogate pair.
+
+      // Repeats a non-empty `list` 20 times, so that indexes 0 to 19 exist.
+      function padList(list) {
+        let fourCopies = list.concat(list).concat(list).concat(list);
+        return fourCopies.concat(fourCopies).concat(fourCopies).concat(fourCopies).concat(fourCopies);
+      }
+
       match /settings/presets {
-        function isValidPreset(preset) {
+        // Calls to `isUuid` and `isCategory` would exceed the expression limit.
+        function isValidPreset(preset, pointValues) {
           return preset.size() == 5
-            && isUuid(preset.id)
-            && isText(preset.name, 2, 40)
-            && isCategory(preset.category)
-            && isIntegerBetween(preset.points, 1, 10)
+            && preset.id.matches('[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}')
+            && preset.name.matches('.{2,40}|[\\x{10000}-\\x{10FFFF}]')
+            && preset.category.matches('performance|classroom|program|citizen')
+            && preset.points in pointValues
             && preset.isPublic is bool;
         }
 
+        function areValidPresets(presets) {
+          let pointValues = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
+          return isValidPreset(presets[0], pointValues)
+            && isValidPreset(presets[1], pointValues)
+            && isValidPreset(presets[2], pointValues)
+            && isValidPreset(presets[3], pointValues)
+            && isValidPreset(presets[4], pointValues)
+            && isValidPreset(presets[5], pointValues)
+            && isValidPreset(presets[6], pointValues)
+            && isValidPreset(presets[7], pointValues)
+            && isValidPreset(presets[8], pointValues)
+            && isValidPreset(presets[9], pointValues)
+            && isValidPreset(presets[10], pointValues)
+            && isValidPreset(presets[11], pointValues)
+            && isValidPreset(presets[12], pointValues)
+            && isValidPreset(presets[13], pointValues)
+            && isValidPreset(presets[14], pointValues)
+            && isValidPreset(presets[15], pointValues)
+            && isValidPreset(presets[16], pointValues)
+            && isValidPreset(presets[17], pointValues)
+            && isValidPreset(presets[18], pointValues)
+            && isValidPreset(presets[19], pointValues);
+        }
+
         function isValidPresetList(presets) {
-          let count = presets.size();
-          return presets is list
-            && count <= 20
-            && (count <= 0 || isValidPreset(presets[0]))
-            && (count <= 1 || isValidPreset(presets[1]))
-            && (count <= 2 || isValidPreset(presets[2]))
-            && (count <= 3 || isValidPreset(presets[3]))
-            && (count <= 4 || isValidPreset(presets[4]))
-            && (count <= 5 || isValidPreset(presets[5]))
-            && (count <= 6 || isValidPreset(presets[6]))
-            && (count <= 7 || isValidPreset(presets[7]))
-            && (count <= 8 || isValidPreset(presets[8]))
-            && (count <= 9 || isValidPreset(presets[9]))
-            && (count <= 10 || isValidPreset(presets[10]))
-            && (count <= 11 || isValidPreset(presets[11]))
-            && (count <= 12 || isValidPreset(presets[12]))
-            && (count <= 13 || isValidPreset(presets[13]))
-            && (count <= 14 || isValidPreset(presets[14]))
-            && (count <= 15 || isValidPreset(presets[15]))
-            && (count <= 16 || isValidPreset(presets[16]))
-            && (count <= 17 || isValidPreset(presets[17]))
-            && (count <= 18 || isValidPreset(presets[18]))
-            && (count <= 19 || isValidPreset(presets[19]));
+          return presets == [] || (presets.size() <= 20 && areValidPresets(padList(presets)));
         }
 
         allow get: if isMember(teamId);
@@ -236,41 +250,43 @@ service cloud.firestore {
         function isValidGroup(group, memberIds) {
           return group.size() == 3
             && isUuid(group.id)
-            && isText(group.name, 2, 30)
+            && group.name.matches('.{2,30}|[\\x{10000}-\\x{10FFFF}]')
             && group.membershipIds.size() <= 150
             && group.membershipIds.hasOnly(memberIds);
         }
 
-        function isValidGroupList(groups, memberIds) {
-          let count = groups.size();
-          return groups is list
-            && count <= 20
-            && (count <= 0 || isValidGroup(groups[0], memberIds))
-            && (count <= 1 || isValidGroup(groups[1], memberIds))
-            && (count <= 2 || isValidGroup(groups[2], memberIds))
-            && (count <= 3 || isValidGroup(groups[3], memberIds))
-            && (count <= 4 || isValidGroup(groups[4], memberIds))
-            && (count <= 5 || isValidGroup(groups[5], memberIds))
-            && (count <= 6 || isValidGroup(groups[6], memberIds))
-            && (count <= 7 || isValidGroup(groups[7], memberIds))
-            && (count <= 8 || isValidGroup(groups[8], memberIds))
-            && (count <= 9 || isValidGroup(groups[9], memberIds))
-            && (count <= 10 || isValidGroup(groups[10], memberIds))
-            && (count <= 11 || isValidGroup(groups[11], memberIds))
-            && (count <= 12 || isValidGroup(groups[12], memberIds))
-            && (count <= 13 || isValidGroup(groups[13], memberIds))
-            && (count <= 14 || isValidGroup(groups[14], memberIds))
-            && (count <= 15 || isValidGroup(groups[15], memberIds))
-            && (count <= 16 || isValidGroup(groups[16], memberIds))
-            && (count <= 17 || isValidGroup(groups[17], memberIds))
-            && (count <= 18 || isValidGroup(groups[18], memberIds))
-            && (count <= 19 || isValidGroup(groups[19], memberIds));
+        function areValidGroups(groups) {
+          let memberIds = getTeam(teamId).membersById.keys();
+          return isValidGroup(groups[0], memberIds)
+            && isValidGroup(groups[1], memberIds)
+            && isValidGroup(groups[2], memberIds)
+            && isValidGroup(groups[3], memberIds)
+            && isValidGroup(groups[4], memberIds)
+            && isValidGroup(groups[5], memberIds)
+            && isValidGroup(groups[6], memberIds)
+            && isValidGroup(groups[7], memberIds)
+            && isValidGroup(groups[8], memberIds)
+            && isValidGroup(groups[9], memberIds)
+            && isValidGroup(groups[10], memberIds)
+            && isValidGroup(groups[11], memberIds)
+            && isValidGroup(groups[12], memberIds)
+            && isValidGroup(groups[13], memberIds)
+            && isValidGroup(groups[14], memberIds)
+            && isValidGroup(groups[15], memberIds)
+            && isValidGroup(groups[16], memberIds)
+            && isValidGroup(groups[17], memberIds)
+            && isValidGroup(groups[18], memberIds)
+            && isValidGroup(groups[19], memberIds);
+        }
+
+        function isValidGroupList(groups) {
+          return groups == [] || (groups.size() <= 20 && areValidGroups(padList(groups)));
         }
 
         allow get: if isMember(teamId);
         allow create, update: if isHeadCoach(teamId)
           && request.resource.data.size() == 1
-          && isValidGroupList(request.resource.data.groups, getTeam(teamId).membersById.keys());
+          && isValidGroupList(request.resource.data.groups);
       }
 
       // Seasons
