@@ -41,3 +41,13 @@ export async function verifyJoinCode(context: CallContext, code: string): Promis
   if (!joinCode) throw createRefusal('codeNotFound', 'Code not found');
   return joinCode;
 }
+
+/** Refuses a verified `joinCode` that `regenerateCodes` or `deleteTeam` has deleted since. */
+export async function requireCurrentJoinCode(
+  context: CallContext,
+  joinCode: JoinCode,
+): Promise<void> {
+  const currentJoinCode = await findValidJoinCode(context, joinCode.code);
+  if (currentJoinCode?.teamId !== joinCode.teamId)
+    throw createRefusal('codeNotFound', 'Code not found');
+}

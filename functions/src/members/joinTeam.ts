@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   findMemberByUserId,
-  getTeamPath,
+  isStaffRole,
   listUnclaimedPlayers,
   normalizeName,
   type CallableInput,
@@ -13,13 +13,13 @@ import {
   type TeamRecord,
 } from '@varsity99/core';
 
-import { verifyJoinCode } from '../codes/verifyJoinCode';
+import { requireCurrentJoinCode, verifyJoinCode } from '../codes/verifyJoinCode';
 import { requireExistingAccount } from '../shared/authorization';
 import type { CallContext } from '../shared/callable';
-import { getCollection } from '../shared/collections';
 import { createRefusal } from '../shared/errors';
 import { commitTeamChange, type TeamChange } from '../teams/teamChange';
-import { ACTIVE_STATUS, readMembership, requireOpenSlots, writeMembership } from './memberships';
+import { getClaimRequestReference } from './claimRequests';
+import { reactivateMembership, requireOpenSlots, writeNewMembership } from './memberships';
 
 type Input = CallableInput<'joinTeam'>;
 
@@ -42,16 +42,17 @@ function needsClaimRequest(team: TeamRecord, { isClaim, displayName }: Input): b
 }
 
 /** Reactivates a member who left by choice, in their former role. */
-async function rejoinTeam(change: TeamChange, member: Member): Promise<void> {
+async function rejoinTeam(change: TeamChange, member: Member, codeType: CodeType): Promise<void> {
   if (member.removalReason !== 'left') {
     throw createRefusal(
       'removedFromTeam',
       `The head coach removed membership ${member.membershipId}`,
     );
   }
-  requireOpenSlots(change.team, member.role);
-  const membership = await readMembership(change, member.membershipId);
-  writeMembership(change, { ...membership, ...ACTIVE_STATUS });
+  if (isStaffRole(member.role) && codeType !== 'staff') {
+    throw createRefusal('staffCodeRequired', `Rejoining as ${member.role} requires the staff code`);
+  }
+  await reactivateMembership(change, member.membershipId);
 }
 
 export async function handleJoinTeam(
@@ -61,13 +62,15 @@ export async function handleJoinTeam(
   const { db, userId, now } = context;
   const { displayName, jerseyNumber, gradYear } = input;
   await requireExistingAccount(context);
-  const { teamId, codeType } = await verifyJoinCode(context, input.code);
-  const claimReference = getCollection(db, getTeamPath(teamId, 'claimRequests')).doc(userId);
+  const joinCode = await verifyJoinCode(context, input.code);
+  const { teamId, codeType } = joinCode;
+  const claimReference = getClaimRequestReference(db, teamId, userId);
 
   return commitTeamChange(db, teamId, async (change) => {
+    await requireCurrentJoinCode(context, joinCode);
     const member = findMemberByUserId(change.team, userId);
     if (member) {
-      if (member.status === 'removed') await rejoinTeam(change, member);
+      if (member.status === 'removed') await rejoinTeam(change, member, codeType);
       return { teamId, membershipId: member.membershipId };
     }
 
@@ -89,15 +92,7 @@ export async function handleJoinTeam(
 
     requireOpenSlots(change.team, role);
     const id = randomUUID();
-    writeMembership(change, {
-      id,
-      teamId,
-      userId,
-      role,
-      ...details,
-      ...ACTIVE_STATUS,
-      joinedAt: now,
-    });
+    writeNewMembership(change, { id, userId, role, ...details }, now);
     change.batch.delete(claimReference);
     return { teamId, membershipId: id };
   });

@@ -1,4 +1,10 @@
-import { findMemberByUserId, type Member, type Role, type TeamRecord } from '@varsity99/core';
+import {
+  findMemberByUserId,
+  isHeadCoachRole,
+  type Member,
+  type Role,
+  type TeamRecord,
+} from '@varsity99/core';
 
 import type { CallContext } from './callable';
 import { createRefusal, hasErrorCode } from './errors';
@@ -14,6 +20,13 @@ export function requireCaller(
     throw createRefusal('notAllowed', `The caller lacks the required role in team ${team.id}`);
   }
   return caller;
+}
+
+/** Refuses to end the membership of a head coach, because a team always has one. */
+export function requireNonOwner(teamId: string, role: Role): void {
+  if (isHeadCoachRole(role)) {
+    throw createRefusal('ownsTeam', `The caller must first transfer or delete team ${teamId}`);
+  }
 }
 
 /** Refuses a deleted account, whose ID token stays valid for up to an hour. */

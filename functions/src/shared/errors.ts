@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { RefusalCode } from '@varsity99/core';
 import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
 
@@ -24,6 +26,10 @@ const STATUS_BY_REFUSAL_CODE: Record<RefusalCode, FunctionsErrorCode> = {
 /** Creates the error that a callable throws. The app shows its own text for `errorCode`. */
 export function createRefusal(errorCode: RefusalCode, message: string): HttpsError {
   return new HttpsError(STATUS_BY_REFUSAL_CODE[errorCode], message, { errorCode });
+}
+
+export function isRefusal(error: unknown, errorCode: RefusalCode): boolean {
+  return error instanceof HttpsError && isDeepStrictEqual(error.details, { errorCode });
 }
 
 /** Tests the `code` of an Admin SDK error: a gRPC status number or an `auth/…` string. */

@@ -13,7 +13,7 @@ import {
 
 import { getAccountLimitsReference, INITIAL_ACCOUNT_LIMITS } from '../accounts/accountLimits';
 import { readJoinCode, writeNewJoinCode } from '../codes/joinCodes';
-import { ACTIVE_STATUS, writeMembership } from '../members/memberships';
+import { writeNewMembership } from '../members/memberships';
 import { writeNewSeason } from '../seasons/writeNewSeason';
 import { requireCaller, requireExistingAccount } from '../shared/authorization';
 import type { CallContext } from '../shared/callable';
@@ -67,17 +67,8 @@ async function writeNewTeam(context: CallContext, input: Input): Promise<Result>
   const change: TeamChange = { db, team, batch: db.batch(), teamUpdates: {} };
   await incrementCreatedTeamCount(change, userId);
 
-  writeMembership(change, {
-    id: randomUUID(),
-    teamId,
-    userId,
-    role: 'head',
-    ...ACTIVE_STATUS,
-    displayName: input.displayName,
-    jerseyNumber: null,
-    gradYear: null,
-    joinedAt: now,
-  });
+  const details = { displayName: input.displayName, jerseyNumber: null, gradYear: null };
+  writeNewMembership(change, { id: randomUUID(), userId, role: 'head', ...details }, now);
   const seasonId = randomUUID();
   writeNewSeason(
     change,

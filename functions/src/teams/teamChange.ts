@@ -2,7 +2,7 @@ import type { TeamRecord } from '@varsity99/core';
 import { FieldValue, type Firestore, type WriteBatch } from 'firebase-admin/firestore';
 
 import { getTeamReference } from '../shared/collections';
-import { createRefusal } from '../shared/errors';
+import { createRefusal, isRefusal } from '../shared/errors';
 import { retryOnConflict } from '../shared/retryOnConflict';
 
 /** Writes that commit together, and only if `team` is still current. */
@@ -39,4 +39,13 @@ export function commitTeamChange<T>(
     await change.batch.commit();
     return result;
   });
+}
+
+/** Awaits a cleanup `operation`, for which an already deleted team counts as success. */
+export async function ignoreMissingTeam(operation: Promise<void>): Promise<void> {
+  try {
+    await operation;
+  } catch (error) {
+    if (!isRefusal(error, 'teamNotFound')) throw error;
+  }
 }

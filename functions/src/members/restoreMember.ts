@@ -1,0 +1,16 @@
+import { isHeadCoachRole, type CallableInput } from '@varsity99/core';
+
+import { requireCaller } from '../shared/authorization';
+import type { CallContext } from '../shared/callable';
+import { commitTeamChange } from '../teams/teamChange';
+import { reactivateMembership } from './memberships';
+
+export function handleRestoreMember(
+  { db, userId }: CallContext,
+  { teamId, membershipId }: CallableInput<'restoreMember'>,
+): Promise<void> {
+  return commitTeamChange(db, teamId, (change) => {
+    requireCaller(change.team, userId, isHeadCoachRole);
+    return reactivateMembership(change, membershipId);
+  });
+}

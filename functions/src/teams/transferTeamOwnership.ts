@@ -1,0 +1,34 @@
+import { isCoachRole, isHeadCoachRole, isStaffRole, type CallableInput } from '@varsity99/core';
+
+import { readActiveMembership, writeMembership } from '../members/memberships';
+import { requireCaller } from '../shared/authorization';
+import type { CallContext } from '../shared/callable';
+import { createRefusal } from '../shared/errors';
+import { commitTeamChange } from './teamChange';
+
+/** Makes an active staff member the head coach, and the caller an assistant. */
+export function handleTransferTeamOwnership(
+  { db, userId }: CallContext,
+  { teamId, membershipId }: CallableInput<'transferTeamOwnership'>,
+): Promise<void> {
+  return commitTeamChange(db, teamId, async (change) => {
+    // The caller of a repeated call is already an assistant.
+    const isTransferred = change.team.membersById[membershipId]?.role === 'head';
+    const caller = requireCaller(
+      change.team,
+      userId,
+      isTransferred ? isCoachRole : isHeadCoachRole,
+    );
+    if (isTransferred) return;
+
+    const [formerHead, newHead] = await Promise.all([
+      readActiveMembership(change, caller.membershipId),
+      readActiveMembership(change, membershipId),
+    ]);
+    if (!isStaffRole(newHead.role)) {
+      throw createRefusal('notAllowed', `Membership ${membershipId} has no staff role`);
+    }
+    writeMembership(change, { ...formerHead, role: 'assistant' });
+    writeMembership(change, { ...newHead, role: 'head' });
+  });
+}
