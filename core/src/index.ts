@@ -10,6 +10,7 @@ export * from './records/paths';
 export * from './records/settings';
 export * from './records/stats';
 export * from './records/team';
+export * from './rosterImport/schoolYear';
 export * from './schemas/callables';
 export * from './schemas/fields';
 export * from './schemas/forms';

@@ -16,7 +16,7 @@ export function computeOvr(categoryPoints: Record<Category, number>, ratingScale
   return Math.round(ratingSum / CATEGORIES.length);
 }
 
-export function sortByCreation(awards: readonly ScoredAward[]): ScoredAward[] {
+export function sortByCreation<T extends ScoredAward>(awards: readonly T[]): T[] {
   return [...awards].sort((left, right) => left.createdAt - right.createdAt);
 }
 
