@@ -82,11 +82,12 @@ service cloud.firestore {
       ).data;
     }
 
+    // Every branch reads `post`, so that a missing post is denied to staff too.
     function canReadPost(teamId, post) {
       return isMember(teamId)
         && (post.isPublic == true
           || getCallerMembershipId(teamId) in post.playerMembershipIds
-          || isStaff(teamId));
+          || (post.isPublic == false && isStaff(teamId)));
     }
 
     // Accounts
@@ -189,19 +190,19 @@ service cloud.firestore {
         allow create, update: if isHeadCoach(teamId) && isValidLogo(request.resource.data);
       }
 
-      // Rules have no loops, so the next two blocks check each list index separately. A request
-      // may evaluate 1,000 expressions, and 20 elements use nearly all of them. To fit:
-      // - `padList` replaces a bounds check at each index;
-      // - one pattern checks a name's type and length. It counts code points, where core counts
-      //   UTF-16 units, so its second branch accepts a name that is one surrogate pair.
-
-      // Repeats a non-empty `list` 20 times, so that indexes 0 to 19 exist.
-      function padList(list) {
-        let fourCopies = list.concat(list).concat(list).concat(list);
-        return fourCopies.concat(fourCopies).concat(fourCopies).concat(fourCopies).concat(fourCopies);
-      }
+      // Rules have no loops, so the next two blocks check each list index separately. To stay
+      // within a request's 1,000 expressions, one pattern checks a name's type and length. It
+      // counts code points, where core counts UTF-16 units, so its second branch accepts a name
+      // that is one surrogate pair.
 
       match /settings/presets {
+        // Repeats a non-empty `list` 20 times, so that indexes 0 to 19 exist. A bounds check at
+        // each index would exceed the expression limit.
+        function padList(list) {
+          let copies = list.concat(list).concat(list).concat(list);
+          return copies.concat(copies).concat(copies).concat(copies).concat(copies);
+        }
+
         // Calls to `isUuid` and `isCategory` would exceed the expression limit.
         function isValidPreset(preset, pointValues) {
           return preset.size() == 5
@@ -255,32 +256,32 @@ service cloud.firestore {
             && group.membershipIds.hasOnly(memberIds);
         }
 
-        function areValidGroups(groups) {
-          let memberIds = getTeam(teamId).membersById.keys();
-          return isValidGroup(groups[0], memberIds)
-            && isValidGroup(groups[1], memberIds)
-            && isValidGroup(groups[2], memberIds)
-            && isValidGroup(groups[3], memberIds)
-            && isValidGroup(groups[4], memberIds)
-            && isValidGroup(groups[5], memberIds)
-            && isValidGroup(groups[6], memberIds)
-            && isValidGroup(groups[7], memberIds)
-            && isValidGroup(groups[8], memberIds)
-            && isValidGroup(groups[9], memberIds)
-            && isValidGroup(groups[10], memberIds)
-            && isValidGroup(groups[11], memberIds)
-            && isValidGroup(groups[12], memberIds)
-            && isValidGroup(groups[13], memberIds)
-            && isValidGroup(groups[14], memberIds)
-            && isValidGroup(groups[15], memberIds)
-            && isValidGroup(groups[16], memberIds)
-            && isValidGroup(groups[17], memberIds)
-            && isValidGroup(groups[18], memberIds)
-            && isValidGroup(groups[19], memberIds);
-        }
-
+        // Padding a list of full groups would exceed a request's memory limit.
         function isValidGroupList(groups) {
-          return groups == [] || (groups.size() <= 20 && areValidGroups(padList(groups)));
+          let groupCount = groups.size();
+          let memberIds = getTeam(teamId).membersById.keys();
+          return groups is list
+            && groupCount <= 20
+            && (groupCount <= 0 || isValidGroup(groups[0], memberIds))
+            && (groupCount <= 1 || isValidGroup(groups[1], memberIds))
+            && (groupCount <= 2 || isValidGroup(groups[2], memberIds))
+            && (groupCount <= 3 || isValidGroup(groups[3], memberIds))
+            && (groupCount <= 4 || isValidGroup(groups[4], memberIds))
+            && (groupCount <= 5 || isValidGroup(groups[5], memberIds))
+            && (groupCount <= 6 || isValidGroup(groups[6], memberIds))
+            && (groupCount <= 7 || isValidGroup(groups[7], memberIds))
+            && (groupCount <= 8 || isValidGroup(groups[8], memberIds))
+            && (groupCount <= 9 || isValidGroup(groups[9], memberIds))
+            && (groupCount <= 10 || isValidGroup(groups[10], memberIds))
+            && (groupCount <= 11 || isValidGroup(groups[11], memberIds))
+            && (groupCount <= 12 || isValidGroup(groups[12], memberIds))
+            && (groupCount <= 13 || isValidGroup(groups[13], memberIds))
+            && (groupCount <= 14 || isValidGroup(groups[14], memberIds))
+            && (groupCount <= 15 || isValidGroup(groups[15], memberIds))
+            && (groupCount <= 16 || isValidGroup(groups[16], memberIds))
+            && (groupCount <= 17 || isValidGroup(groups[17], memberIds))
+            && (groupCount <= 18 || isValidGroup(groups[18], memberIds))
+            && (groupCount <= 19 || isValidGroup(groups[19], memberIds));
         }
 
         allow get: if isMember(teamId);
