@@ -116,9 +116,9 @@ export async function seedDemoTeam(services: AdminServices, now: number): Promis
   const team = (await getTeamReference(db, teamId).get()).data();
   if (!team) throw new Error(`Team ${teamId} was deleted during seeding`);
   const seasonKey = { teamId, seasonId };
-  const seasonContext = { db, seasonKey, settings: team, now };
+  const seedContext = { db, seasonKey, settings: team, now };
   const random = createRandomGenerator(RANDOM_SEED);
-  await storeAwards(seasonContext, generateDemoAwards({ team, seasonKey, random, now }, players));
-  await seedReactions(seasonContext, Object.values(team.membershipIdByUserId), random);
+  await storeAwards(seedContext, generateDemoAwards({ team, seasonKey, random, now }, players));
+  await seedReactions(seedContext, Object.values(team.membershipIdByUserId), random);
   return demoTeam;
 }

@@ -3,13 +3,13 @@ import { getCollection } from '@varsity99/functions/src/shared/collections';
 
 import { commitInBatches } from './commitInBatches';
 import type { RandomGenerator } from './random';
-import type { SeasonContext } from './storeAwards';
+import type { SeedContext } from './storeAwards';
 
 const RECENT_POST_COUNT = 200;
 
 /** Adds claps from `membershipIds` to the public posts among the most recent ones. */
 export async function seedReactions(
-  { db, seasonKey, now }: SeasonContext,
+  { db, seasonKey, now }: SeedContext,
   membershipIds: readonly string[],
   random: RandomGenerator,
 ): Promise<void> {

@@ -8,11 +8,7 @@ import {
 } from '@varsity99/core';
 import { createAwardPost, hasBatchPost } from '@varsity99/functions/src/awards/awardPosts';
 import { getCollection } from '@varsity99/functions/src/shared/collections';
-import {
-  createEmptyLedger,
-  createLedgerEntry,
-  type AwardsById,
-} from '@varsity99/functions/src/stats/ledger';
+import { createLedgerEntry, readLedger } from '@varsity99/functions/src/stats/ledger';
 import {
   writePlayerStats,
   type StatsContext,
@@ -20,7 +16,7 @@ import {
 
 import { commitInBatches } from './commitInBatches';
 
-export type SeasonContext = Omit<StatsContext, 'transaction'>;
+export type SeedContext = Omit<StatsContext, 'transaction'>;
 type AwardGroup = [Award, ...Award[]];
 
 function groupAwards(
@@ -36,17 +32,13 @@ function groupAwards(
   return groups;
 }
 
-function createLedgerEntries(awards: readonly Award[]): AwardsById {
-  return Object.fromEntries(awards.map((award) => [award.id, createLedgerEntry(award)]));
-}
-
-function computeBadgeCodes({ settings, now }: SeasonContext, awards: Award[]): BadgeCode[] {
+function computeBadgeCodes({ settings, now }: SeedContext, awards: Award[]): BadgeCode[] {
   return listQualifiedBadges(computePlayerStats({ ...settings, awards, now }));
 }
 
 /** Finds the shortest prefix of `sortedAwards` that earns `badgeCode`, by binary search. */
 function findQualifyingAwards(
-  context: SeasonContext,
+  context: SeedContext,
   sortedAwards: readonly Award[],
   badgeCode: BadgeCode,
 ): Award[] {
@@ -61,20 +53,36 @@ function findQualifyingAwards(
   return sortedAwards.slice(0, minCount);
 }
 
-/** Writes the stats as they were when each badge was earned, which dates it, then as of `now`. */
-function writePlayerHistory(context: StatsContext, membershipId: string, awards: Award[]): void {
+async function storePlayerStats(
+  context: SeedContext,
+  membershipId: string,
+  awards: Award[],
+): Promise<void> {
+  const ledger = await readLedger(context.db, context.seasonKey, membershipId);
+  const awardsById = Object.fromEntries(
+    awards.map((award) => [award.id, createLedgerEntry(award)]),
+  );
+  await context.db.runTransaction(async (transaction) =>
+    writePlayerStats({ ...context, transaction }, ledger, awardsById),
+  );
+}
+
+/** Stores the stats as they were when each badge was earned, which dates it, then as of `now`. */
+async function storePlayerHistory(
+  context: SeedContext,
+  membershipId: string,
+  awards: Award[],
+): Promise<void> {
   const sortedAwards = sortByCreation(awards);
-  const ledger = createEmptyLedger(membershipId);
   const prefixes = computeBadgeCodes(context, sortedAwards)
     .map((badgeCode) => findQualifyingAwards(context, sortedAwards, badgeCode))
     .sort((left, right) => left.length - right.length);
 
   for (const prefix of prefixes) {
     const earnedAt = prefix.at(-1)?.createdAt ?? context.now;
-    writePlayerStats({ ...context, now: earnedAt }, ledger, createLedgerEntries(prefix));
-    ledger.badgeCodes = computeBadgeCodes(context, prefix);
+    await storePlayerStats({ ...context, now: earnedAt }, membershipId, prefix);
   }
-  writePlayerStats(context, ledger, createLedgerEntries(sortedAwards));
+  await storePlayerStats(context, membershipId, sortedAwards);
 }
 
 /**
@@ -82,7 +90,7 @@ function writePlayerHistory(context: StatsContext, membershipId: string, awards:
  * stats, OVR snapshots and badges. Their players must have no stored awards in the season. A
  * revoked award is stored, and nothing derives from it.
  */
-export async function storeAwards(context: SeasonContext, awards: readonly Award[]): Promise<void> {
+export async function storeAwards(context: SeedContext, awards: readonly Award[]): Promise<void> {
   const { db, seasonKey } = context;
   const awardCollection = getCollection(db, getSeasonPath(seasonKey, 'awards'));
   const postCollection = getCollection(db, getSeasonPath(seasonKey, 'feedPosts'));
@@ -98,9 +106,9 @@ export async function storeAwards(context: SeasonContext, awards: readonly Award
       batch.set(postCollection.doc(id), { ...createAwardPost(postAwards[0], postAwards), id }),
     ),
   ]);
-  for (const [membershipId, playerAwards] of awardsByMembershipId) {
-    await db.runTransaction(async (transaction) =>
-      writePlayerHistory({ ...context, transaction }, membershipId, playerAwards),
-    );
-  }
+  await Promise.all(
+    [...awardsByMembershipId].map(([membershipId, playerAwards]) =>
+      storePlayerHistory(context, membershipId, playerAwards),
+    ),
+  );
 }
