@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { getRootPath, getTeamPath } from '@varsity99/core';
+
 import { handleJoinTeam } from '../../functions/src/members/joinTeam';
 import {
-  ACTIVE_STATUS,
   readMembership,
   writeMembership,
+  writeNewMembership,
 } from '../../functions/src/members/memberships';
 import { handleCreateTeam } from '../../functions/src/teams/createTeam';
 import { commitTeamChange } from '../../functions/src/teams/teamChange';
@@ -55,17 +57,12 @@ export async function addUnclaimedPlayers(backend, { teamId }, playerCount) {
   }));
   await commitTeamChange(backend.db, teamId, (change) => {
     for (const { membershipId, displayName } of players) {
-      writeMembership(change, {
-        id: membershipId,
-        teamId,
-        userId: null,
-        role: 'player',
-        ...ACTIVE_STATUS,
-        displayName,
-        jerseyNumber: null,
-        gradYear: null,
-        joinedAt: Date.now(),
-      });
+      const details = { displayName, jerseyNumber: null, gradYear: null };
+      writeNewMembership(
+        change,
+        { id: membershipId, userId: null, role: 'player', ...details },
+        Date.now(),
+      );
     }
   });
   return players;
@@ -76,4 +73,27 @@ export function markRemoved(backend, { teamId }, { membershipId }, removalReason
     const membership = await readMembership(change, membershipId);
     writeMembership(change, { ...membership, status: 'removed', removalReason });
   });
+}
+
+/** Creates an account with a pending claim request. */
+export function addClaimRequest(backend, team, details = {}) {
+  return addMember(backend, team, 'player', { isClaim: true, ...details });
+}
+
+export function readTeam(backend, { teamId }) {
+  return backend.readRecord(getRootPath('teams'), teamId);
+}
+
+/** Reads a membership, and asserts that its entry in `membersById` agrees with it. */
+export async function readMember(backend, team, { membershipId }) {
+  const membership = await backend.readRecord(
+    getTeamPath(team.teamId, 'memberships'),
+    membershipId,
+  );
+  expect(membership).toMatchObject((await readTeam(backend, team)).membersById[membershipId]);
+  return membership;
+}
+
+export function listClaimRequests(backend, { teamId }) {
+  return backend.listRecords(getTeamPath(teamId, 'claimRequests'));
 }
