@@ -1,0 +1,107 @@
+import type { PlayerDetails } from '../records/team';
+import { normalizeName } from '../text';
+import { listNameWords } from './nameCells';
+
+interface Candidate<T extends PlayerDetails = PlayerDetails> {
+  player: T;
+  firstName: string;
+  lastName: string;
+  /** The words in alphabetical order, and in their own order without spaces. */
+  sortedName: string;
+  compactName: string;
+}
+
+export interface LikelyDuplicate {
+  /** `player` is on the roster, or in an earlier row of the file. */
+  source: 'roster' | 'file';
+  player: PlayerDetails;
+}
+
+/** The steps are wide enough that an equal spelling and jersey, 1 each, only break ties. */
+const MATCH_SCORES = { none: 0, sameInitial: 10, similarName: 20, sameName: 30 };
+
+function createCandidate<T extends PlayerDetails>(player: T): Candidate<T> {
+  const words = listNameWords(normalizeName(player.displayName));
+  return {
+    player,
+    firstName: words[0] ?? '',
+    lastName: words.at(-1) ?? '',
+    sortedName: [...words].sort().join(' '),
+    compactName: words.join(''),
+  };
+}
+
+function hasSameJersey({ player: left }: Candidate, { player: right }: Candidate): boolean {
+  return left.jerseyNumber !== null && left.jerseyNumber === right.jerseyNumber;
+}
+
+function scoreNames(left: Candidate, right: Candidate): number {
+  if (left.sortedName === right.sortedName || left.compactName === right.compactName) {
+    return MATCH_SCORES.sameName;
+  }
+  const hasSameLastName = left.lastName === right.lastName;
+  const hasSimilarFirstName =
+    left.firstName.startsWith(right.firstName) || right.firstName.startsWith(left.firstName);
+  const agreementCount =
+    Number(hasSameLastName) + Number(hasSimilarFirstName) + Number(hasSameJersey(left, right));
+  if (agreementCount >= 2) return MATCH_SCORES.similarName;
+  return hasSameLastName && left.firstName[0] === right.firstName[0]
+    ? MATCH_SCORES.sameInitial
+    : MATCH_SCORES.none;
+}
+
+/** Lists the candidates that share the highest score, if it is at least `minScore`. */
+function listBestMatches<T extends Candidate>(
+  target: Candidate,
+  candidates: readonly T[],
+  minScore: number,
+): T[] {
+  const scores = candidates.map(
+    (candidate) =>
+      scoreNames(target, candidate) +
+      Number(hasSameJersey(target, candidate)) +
+      Number(target.player.displayName === candidate.player.displayName),
+  );
+  const bestScore = Math.max(minScore, ...scores);
+  return candidates.filter((_, index) => scores[index] === bestScore);
+}
+
+/** Returns, at the index of each imported player, the player that it probably repeats, or null. */
+export function findLikelyDuplicates(
+  importedPlayers: readonly PlayerDetails[],
+  rosterPlayers: readonly PlayerDetails[],
+): (LikelyDuplicate | null)[] {
+  const candidates: (Candidate & LikelyDuplicate)[] = rosterPlayers.map((player) => ({
+    ...createCandidate(player),
+    source: 'roster',
+  }));
+  return importedPlayers.map(createCandidate).map((candidate) => {
+    const [match] = listBestMatches(candidate, candidates, MATCH_SCORES.similarName);
+    candidates.push({ ...candidate, source: 'file' });
+    return match ? { source: match.source, player: match.player } : null;
+  });
+}
+
+function findUniqueMatch<T extends Candidate>(
+  target: Candidate,
+  candidates: readonly T[],
+): T | undefined {
+  const matches = listBestMatches(target, candidates, MATCH_SCORES.sameInitial);
+  return matches.length === 1 ? matches[0] : undefined;
+}
+
+/**
+ * Returns, at the index of each claim request, the unclaimed player that it probably is, or null.
+ * The two must be each other's only best match, so that all suggestions can be confirmed at once.
+ */
+export function suggestClaimMatches<T extends PlayerDetails>(
+  requests: readonly PlayerDetails[],
+  unclaimedPlayers: readonly T[],
+): (T | null)[] {
+  const requestCandidates = requests.map(createCandidate);
+  const playerCandidates = unclaimedPlayers.map(createCandidate);
+  return requestCandidates.map((request) => {
+    const match = findUniqueMatch(request, playerCandidates);
+    return match && findUniqueMatch(match, requestCandidates) === request ? match.player : null;
+  });
+}

@@ -1,0 +1,46 @@
+import type { PlayerDetails } from '../records/team';
+
+/** What each error leaves out of the import: the file, the row, or the row's jersey or year. */
+export const ROSTER_ERROR_SCOPES = {
+  fileTooLarge: 'file',
+  tooManyRows: 'file',
+  tooManyColumns: 'file',
+  notUtf8: 'file',
+  unbalancedQuote: 'file',
+  missingNameColumn: 'file',
+  duplicateColumn: 'file',
+  noPlayers: 'file',
+
+  missingName: 'row',
+  invalidName: 'row',
+  nameTooLong: 'row',
+  garbledName: 'row',
+  ambiguousName: 'row',
+  notAPlayer: 'row',
+  extraCells: 'row',
+  aboveHeader: 'row',
+
+  invalidJersey: 'field',
+  invalidGradYear: 'field',
+  ambiguousNumber: 'field',
+} as const;
+
+export type RosterErrorCode = keyof typeof ROSTER_ERROR_SCOPES;
+
+export interface RosterError {
+  /** Starts at 1 and counts empty rows, as a spreadsheet does. Null when no one row is the cause. */
+  rowNumber: number | null;
+  errorCode: RosterErrorCode;
+}
+
+export interface ParsedRoster {
+  players: PlayerDetails[];
+  errors: RosterError[];
+}
+
+export function createRejectedRoster(
+  errorCode: RosterErrorCode,
+  rowNumber: number | null = null,
+): ParsedRoster {
+  return { players: [], errors: [{ rowNumber, errorCode }] };
+}
