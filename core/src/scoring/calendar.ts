@@ -2,7 +2,7 @@
  * Team dates, as 'YYYY-MM-DD'. Functions that take a `timeZone` run on the server only: Hermes
  * lacks the Intl features that they need.
  */
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 const SCHOOL_DAYS_PER_WEEK = 5;
@@ -34,18 +34,24 @@ export function getNextSchoolDay(date: string, noSchoolDates: ReadonlySet<string
   return nextDate;
 }
 
-export function getTeamDate(instant: number, timeZone: string): string {
-  return formatUtcDate(instant + tzOffset(timeZone, new Date(instant)) * millisecondsInMinute);
+function getUtcOffsetMs(instant: number, timeZone: string): number {
+  return tzOffset(timeZone, new Date(instant)) * millisecondsInMinute;
 }
 
+export function getTeamDate(instant: number, timeZone: string): string {
+  return formatUtcDate(instant + getUtcOffsetMs(instant, timeZone));
+}
+
+/**
+ * Returns the first instant of `date`. A daylight-saving change can skip or repeat midnight, so it
+ * tries the offsets before and after. TZDate's result on such days depends on the system time zone.
+ */
 export function getDayStart(date: string, timeZone: string): number {
-  const utcDate = new Date(date);
-  return new TZDate(
-    utcDate.getUTCFullYear(),
-    utcDate.getUTCMonth(),
-    utcDate.getUTCDate(),
-    timeZone,
-  ).getTime();
+  const utcMidnight = Date.parse(date);
+  const candidates = [utcMidnight - millisecondsInDay, utcMidnight + millisecondsInDay].map(
+    (instant) => utcMidnight - getUtcOffsetMs(instant, timeZone),
+  );
+  return Math.min(...candidates.filter((instant) => getTeamDate(instant, timeZone) >= date));
 }
 
 /** Returns the first instant after `date`. */
