@@ -10,6 +10,7 @@ import { storeSeasonLeaderboards } from '../leaderboards/storeSeasonLeaderboards
 import { requireCaller } from '../shared/authorization';
 import type { CallContext } from '../shared/callable';
 import { createRefusal } from '../shared/errors';
+import { recomputeSeasonStats } from '../stats/recomputeSeasonStats';
 import { commitTeamChange } from '../teams/teamChange';
 import { getSeasonReference } from './seasonTransaction';
 
@@ -27,6 +28,8 @@ export function handleEndSeason(
     }
     if (season.status === 'closed') return;
 
+    // An interrupted settings change leaves stale stats, which nothing recomputes after closing.
+    await recomputeSeasonStats(db, seasonKey, now);
     await storeSeasonLeaderboards(db, seasonKey, now);
     const { ratingScale, timeZone, noSchoolDates } = team;
     batch.update(seasonReference, {

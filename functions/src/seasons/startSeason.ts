@@ -1,6 +1,6 @@
 import { findMember, isHeadCoachRole, type CallableInput } from '@varsity99/core';
 
-import { readMembership, writeMembership } from '../members/memberships';
+import { readMembership, REMOVED_STATUS, writeMembership } from '../members/memberships';
 import { requireCaller } from '../shared/authorization';
 import type { CallContext } from '../shared/callable';
 import { createRefusal } from '../shared/errors';
@@ -16,7 +16,7 @@ async function removeGraduate(change: TeamChange, membershipId: string): Promise
     throw createRefusal('invalidInput', `graduateMembershipIds: ${membershipId} is not a player`);
   }
   const membership = await readMembership(change, membershipId);
-  writeMembership(change, { ...membership, status: 'removed', removalReason: 'removed' });
+  writeMembership(change, { ...membership, ...REMOVED_STATUS });
 }
 
 export function handleStartSeason(
