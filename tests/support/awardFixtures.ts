@@ -70,3 +70,39 @@ export function readStats(backend, team, player) {
 export function listPosts(backend, team) {
   return backend.listRecords(getSeasonPath(team, 'feedPosts'));
 }
+
+/** Gives `player` one award at each ISO 8601 time, and returns the awards. */
+export async function giveAwardsAt(backend, team, player, isoTimes, overrides = {}) {
+  const awards = [];
+  for (const createdAt of isoTimes.map(Date.parse)) {
+    awards.push(...(await giveAwards(backend, team, [player], { ...overrides, createdAt })));
+  }
+  return awards;
+}
+
+export function deliverAwardEventsConcurrently(backend, awards, now = Date.now()) {
+  return Promise.all(awards.map((award) => deliverAwardEvent(backend, award, now)));
+}
+
+/** Revokes `awards`, then delivers all their events at once. */
+export async function revokeAwardsConcurrently(backend, awards, now = Date.now()) {
+  await Promise.all(awards.map((award) => writeRevocation(backend, award, now)));
+  await deliverAwardEventsConcurrently(backend, awards, now);
+}
+
+/** Returns the stored `revokedAt` of each of `awards`, in order. */
+export async function readRevocationTimes(backend, awards) {
+  const references = awards.map((award) => getAwardReference(backend, award));
+  const snapshots = await backend.db.getAll(...references);
+  return snapshots.map((snapshot) => snapshot.data().revokedAt);
+}
+
+/** Returns the OVR snapshots of `player` as `{ [date]: ovr }`. */
+export async function readOvrByDate(backend, team, player) {
+  const snapshots = await backend.listRecords(getSeasonPath(team, 'ovrSnapshots'));
+  return Object.fromEntries(
+    snapshots
+      .filter((snapshot) => snapshot.membershipId === player.membershipId)
+      .map(({ date, ovr }) => [date, ovr]),
+  );
+}
