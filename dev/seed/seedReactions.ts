@@ -1,5 +1,5 @@
 import { getReactionId, getSeasonPath, type Reaction } from '@varsity99/core';
-import { getCollection } from '@varsity99/functions/src/shared/collections';
+import { getCollection } from '@varsity99/functions/src/common/collections';
 
 import { commitInBatches } from './commitInBatches';
 import type { RandomGenerator } from './random';

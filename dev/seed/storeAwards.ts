@@ -7,7 +7,7 @@ import {
   type BadgeCode,
 } from '@varsity99/core';
 import { createAwardPost, hasBatchPost } from '@varsity99/functions/src/awards/awardPosts';
-import { getCollection } from '@varsity99/functions/src/shared/collections';
+import { getCollection } from '@varsity99/functions/src/common/collections';
 import { createLedgerEntry, readLedger } from '@varsity99/functions/src/stats/ledger';
 import {
   writePlayerStats,

@@ -4,7 +4,7 @@ import { getSeasonPath } from '@varsity99/core';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { syncAward } from '../../functions/src/awards/syncAward';
-import { getCollection } from '../../functions/src/shared/collections';
+import { getCollection } from '../../functions/src/common/collections';
 
 /** Creates the records of one batch, given by the head coach unless `overrides` say otherwise. */
 export function createAwardRecords(team, players, overrides = {}) {

@@ -4,21 +4,16 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { parseCallableInput } from '../../functions/src/shared/callable';
-import { getCollection } from '../../functions/src/shared/collections';
+import { parseCallableInput } from '../../functions/src/common/callable';
+import { getCollection } from '../../functions/src/common/collections';
 
-/**
- * Admin access to the emulators, for one test file. Triggers fire only in the demo project, so in
- * the default, unique project a test calls handlers itself and chooses their order and time.
- */
-export function createBackend(projectId = `demo-${randomUUID().slice(0, 8)}`) {
+export function connectBackend(projectId) {
   if (!process.env.FIRESTORE_EMULATOR_HOST) {
     throw new Error('FIRESTORE_EMULATOR_HOST is not set. Run this test with `npm test`.');
   }
   const app = initializeApp({ projectId }, randomUUID());
   const db = getFirestore(app);
   const auth = getAuth(app);
-  afterAll(() => deleteApp(app));
 
   return {
     db,
@@ -45,6 +40,16 @@ export function createBackend(projectId = `demo-${randomUUID().slice(0, 8)}`) {
       return snapshot.docs.map((document) => document.data());
     },
   };
+}
+
+/**
+ * Admin access to the emulators, for one test file. Triggers fire only in the demo project, so in
+ * the default, unique project a test calls handlers itself and chooses their order and time.
+ */
+export function createBackend(projectId = `demo-${randomUUID().slice(0, 8)}`) {
+  const backend = connectBackend(projectId);
+  afterAll(() => deleteApp(backend.auth.app));
+  return backend;
 }
 
 export function expectRefusal(promise, errorCode) {

@@ -4,7 +4,7 @@ import { getReactionId, getSeasonPath, getTeamPath } from '@varsity99/core';
 import { Firestore, WriteBatch } from 'firebase-admin/firestore';
 
 import { writeNewSeason } from '../../functions/src/seasons/writeNewSeason';
-import { getCollection } from '../../functions/src/shared/collections';
+import { getCollection } from '../../functions/src/common/collections';
 import { commitTeamChange } from '../../functions/src/teams/teamChange';
 
 /** Lists every document under `parent`, including those whose parent document is missing. */
@@ -67,16 +67,14 @@ export function addReaction(backend, seasonKey, postId, { membershipId }) {
 
 export function addPostReport(backend, { teamId, seasonId }, postId, { membershipId }) {
   const id = randomUUID();
-  return getCollection(backend.db, getTeamPath(teamId, 'postReports'))
-    .doc(id)
-    .set({
-      id,
-      seasonId,
-      postId,
-      reporterMembershipId: membershipId,
-      reason: 'other',
-      createdAt: Date.now(),
-    });
+  return getCollection(backend.db, getTeamPath(teamId, 'postReports')).doc(id).set({
+    id,
+    seasonId,
+    postId,
+    reporterMembershipId: membershipId,
+    reason: 'other',
+    createdAt: Date.now(),
+  });
 }
 
 /** Closes the active season with `players` as its roster. Returns `team` with the next season's id. */

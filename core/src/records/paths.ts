@@ -86,3 +86,7 @@ export function getDeviceTokensPath(userId: string): CollectionPath<DeviceToken>
 export function getReactionId(postId: string, membershipId: string): string {
   return `${postId}_${membershipId}`;
 }
+
+export function getReactionPostId(reactionId: string): string {
+  return reactionId.slice(0, reactionId.lastIndexOf('_'));
+}

@@ -59,7 +59,11 @@ export const seasonNameSchema = createNameSchema(LIMITS.maxSeasonNameLength, 'se
 export const displayNameSchema = createNameSchema(LIMITS.maxDisplayNameLength, 'displayName');
 export const presetNameSchema = createNameSchema(LIMITS.maxPresetNameLength, 'presetName');
 export const groupNameSchema = createNameSchema(LIMITS.maxGroupNameLength, 'groupName');
-export const dateSchema = v.pipe(v.string('date'), v.check(isCalendarDate, 'date'));
+export const dateSchema = v.pipe(
+  v.string('date'),
+  v.isoDate('date'),
+  v.check(isCalendarDate, 'date'),
+);
 export const timeZoneSchema = v.pipe(v.string('timeZone'), v.check(isTimeZone, 'timeZone'));
 export const categorySchema = v.picklist(CATEGORIES);
 

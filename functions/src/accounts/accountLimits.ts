@@ -1,7 +1,7 @@
 import { getRootPath, type AccountLimits } from '@varsity99/core';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { getCollection, type RecordReference } from '../shared/collections';
+import { getCollection, type RecordReference } from '../common/collections';
 
 export const INITIAL_ACCOUNT_LIMITS: AccountLimits = {
   failedJoinInstants: [],

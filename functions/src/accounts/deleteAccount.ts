@@ -3,10 +3,10 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { withdrawClaimRequest } from '../members/claimRequests';
 import { detachMembership, getMembershipReference } from '../members/memberships';
-import { requireNonOwner } from '../shared/authorization';
-import type { CallContext } from '../shared/callable';
-import { getCollection, getCollectionGroup } from '../shared/collections';
-import { hasErrorCode } from '../shared/errors';
+import { requireNonOwner } from '../common/authorization';
+import type { CallContext } from '../common/callable';
+import { getCollection, getCollectionGroup } from '../common/collections';
+import { hasErrorCode } from '../common/errors';
 import { commitTeamChange, ignoreMissingTeam } from '../teams/teamChange';
 import { getAccountLimitsReference } from './accountLimits';
 import { deleteInPages } from './deleteInPages';

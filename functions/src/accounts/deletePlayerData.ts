@@ -13,7 +13,7 @@ import {
   removeFromBatchPost,
   syncBatchPost,
 } from '../awards/awardPosts';
-import { getCollection, getSettingsReference } from '../shared/collections';
+import { getCollection, getSettingsReference } from '../common/collections';
 import { getLedgerReference } from '../stats/ledger';
 import { deleteInPages } from './deleteInPages';
 

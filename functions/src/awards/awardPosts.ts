@@ -8,8 +8,8 @@ import {
 } from '@varsity99/core';
 import { FieldValue, GrpcStatus, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
-import { getCollection, getTeamReference, type RecordReference } from '../shared/collections';
-import { hasErrorCode } from '../shared/errors';
+import { getCollection, getTeamReference, type RecordReference } from '../common/collections';
+import { hasErrorCode } from '../common/errors';
 
 /** A public award to more than five players shares one post, whose id is the batch id. */
 export function hasBatchPost(award: Award): boolean {
@@ -100,7 +100,8 @@ function createBatchPost(db: Firestore, firstAward: Award): Promise<void> {
 export async function removeFromBatchPost(db: Firestore, award: Award): Promise<boolean> {
   const reference = getPostReference(db, award);
   const post = (await reference.get()).data();
-  if (post?.postType !== 'award' || post.giverMembershipId !== award.giverMembershipId) return false;
+  if (post?.postType !== 'award' || post.giverMembershipId !== award.giverMembershipId)
+    return false;
 
   try {
     await reference.update({

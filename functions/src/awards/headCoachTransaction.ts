@@ -1,10 +1,10 @@
 import { isHeadCoachRole, type TeamRecord } from '@varsity99/core';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { requireCaller } from '../shared/authorization';
-import type { CallContext } from '../shared/callable';
-import { getTeamReference } from '../shared/collections';
-import { createRefusal } from '../shared/errors';
+import { requireCaller } from '../common/authorization';
+import type { CallContext } from '../common/callable';
+import { getTeamReference } from '../common/collections';
+import { createRefusal } from '../common/errors';
 
 /**
  * Runs `writeChanges` in a transaction, if the caller is the team's head coach. Unlike

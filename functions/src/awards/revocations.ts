@@ -6,7 +6,7 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 
-import { getCollection, getTeamReference } from '../shared/collections';
+import { getCollection, getTeamReference } from '../common/collections';
 
 const PAGE_SIZE = 250;
 

@@ -1,7 +1,7 @@
 import { getSeasonPath, type CallableInput } from '@varsity99/core';
 
-import type { CallContext } from '../shared/callable';
-import { getCollection } from '../shared/collections';
+import type { CallContext } from '../common/callable';
+import { getCollection } from '../common/collections';
 import { requireActiveSeason, runHeadCoachTransaction } from './headCoachTransaction';
 import { writeRevocations } from './revocations';
 

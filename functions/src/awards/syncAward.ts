@@ -3,7 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { correctStoredScores } from '../leaderboards/correctStoredScores';
 import { runSeasonTransaction, type SeasonContext } from '../seasons/seasonTransaction';
-import { getCollection } from '../shared/collections';
+import { getCollection } from '../common/collections';
 import { createLedgerEntry, parseLedgerAwards, readLedger } from '../stats/ledger';
 import { writePlayerStats } from '../stats/writePlayerStats';
 import { hasBatchPost, syncBatchPost, syncIndividualPost } from './awardPosts';

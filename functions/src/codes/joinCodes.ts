@@ -10,8 +10,8 @@ import {
 } from '@varsity99/core';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { getCollection } from '../shared/collections';
-import { createRefusal } from '../shared/errors';
+import { getCollection } from '../common/collections';
+import { createRefusal } from '../common/errors';
 import type { TeamChange } from '../teams/teamChange';
 
 const DAY_MS = 24 * 60 * 60 * 1000;

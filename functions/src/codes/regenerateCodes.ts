@@ -5,9 +5,9 @@ import {
   type CallableResult,
 } from '@varsity99/core';
 
-import { requireCaller } from '../shared/authorization';
-import type { CallContext } from '../shared/callable';
-import { getCollection } from '../shared/collections';
+import { requireCaller } from '../common/authorization';
+import type { CallContext } from '../common/callable';
+import { getCollection } from '../common/collections';
 import { commitTeamChange } from '../teams/teamChange';
 import { readJoinCode, writeNewJoinCode } from './joinCodes';
 

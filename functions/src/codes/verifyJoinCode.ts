@@ -1,9 +1,9 @@
 import { getRootPath, isWellFormedJoinCode, type JoinCode } from '@varsity99/core';
 
 import { getAccountLimitsReference, INITIAL_ACCOUNT_LIMITS } from '../accounts/accountLimits';
-import type { CallContext } from '../shared/callable';
-import { getCollection } from '../shared/collections';
-import { createRefusal } from '../shared/errors';
+import type { CallContext } from '../common/callable';
+import { getCollection } from '../common/collections';
+import { createRefusal } from '../common/errors';
 
 const MAX_FAILURE_COUNT = 10;
 const FAILURE_WINDOW_MS = 15 * 60 * 1000;

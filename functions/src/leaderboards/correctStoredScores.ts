@@ -2,7 +2,7 @@ import { getSeasonPath, getTeamDate, type Award, type ScoredAward } from '@varsi
 import { FieldValue } from 'firebase-admin/firestore';
 
 import type { SeasonContext } from '../seasons/seasonTransaction';
-import { getCollection } from '../shared/collections';
+import { getCollection } from '../common/collections';
 import {
   computePeriodScore,
   listPeriodsOfDate,

@@ -2,7 +2,7 @@ import type { Season } from '@varsity99/core';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
-import { getCollectionGroup } from '../shared/collections';
+import { getCollectionGroup } from '../common/collections';
 import { storeSeasonLeaderboards } from './storeSeasonLeaderboards';
 
 /** The seasons of a page run concurrently, each with all its ledgers in memory. */

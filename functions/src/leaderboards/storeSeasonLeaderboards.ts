@@ -14,7 +14,7 @@ import {
   runSeasonTransaction,
   type SeasonContext,
 } from '../seasons/seasonTransaction';
-import { getCollection } from '../shared/collections';
+import { getCollection } from '../common/collections';
 import { parseLedgerAwards } from '../stats/ledger';
 import {
   computePeriodScore,

@@ -1,7 +1,7 @@
 import { getTeamPath, type ClaimRequest } from '@varsity99/core';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { getCollection, type RecordReference } from '../shared/collections';
+import { getCollection, type RecordReference } from '../common/collections';
 import { commitTeamChange, ignoreMissingTeam } from '../teams/teamChange';
 
 export function getClaimRequestReference(

@@ -1,8 +1,8 @@
 import { isCoachRole, type CallableInput } from '@varsity99/core';
 
-import { requireCaller } from '../shared/authorization';
-import type { CallContext } from '../shared/callable';
-import { createRefusal } from '../shared/errors';
+import { requireCaller } from '../common/authorization';
+import type { CallContext } from '../common/callable';
+import { createRefusal } from '../common/errors';
 import { commitTeamChange } from '../teams/teamChange';
 import { getMembershipReference, requireOpenSlots, writeNewMembership } from './memberships';
 

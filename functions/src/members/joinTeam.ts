@@ -14,9 +14,9 @@ import {
 } from '@varsity99/core';
 
 import { requireCurrentJoinCode, verifyJoinCode } from '../codes/verifyJoinCode';
-import { requireExistingAccount } from '../shared/authorization';
-import type { CallContext } from '../shared/callable';
-import { createRefusal } from '../shared/errors';
+import { requireExistingAccount } from '../common/authorization';
+import type { CallContext } from '../common/callable';
+import { createRefusal } from '../common/errors';
 import { commitTeamChange, type TeamChange } from '../teams/teamChange';
 import { getClaimRequestReference } from './claimRequests';
 import { reactivateMembership, requireOpenSlots, writeNewMembership } from './memberships';

@@ -1,8 +1,8 @@
 import { findMemberByUserId, type CallableInput } from '@varsity99/core';
 
-import { requireNonOwner } from '../shared/authorization';
-import type { CallContext } from '../shared/callable';
-import { getTeamReference } from '../shared/collections';
+import { requireNonOwner } from '../common/authorization';
+import type { CallContext } from '../common/callable';
+import { getTeamReference } from '../common/collections';
 import { commitTeamChange } from '../teams/teamChange';
 import { withdrawClaimRequest } from './claimRequests';
 import { LEFT_STATUS, readMembership, writeMembership } from './memberships';

@@ -10,8 +10,8 @@ import {
 } from '@varsity99/core';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
-import { getCollection, type RecordReference } from '../shared/collections';
-import { createRefusal } from '../shared/errors';
+import { getCollection, type RecordReference } from '../common/collections';
+import { createRefusal } from '../common/errors';
 import type { TeamChange } from '../teams/teamChange';
 
 export const ACTIVE_STATUS = { status: 'active', removalReason: null } as const;

@@ -1,8 +1,8 @@
 import { isHeadCoachRole, type CallableInput } from '@varsity99/core';
 
 import { revokeAwardsOfGiver } from '../awards/revocations';
-import { requireCaller, requireNonOwner } from '../shared/authorization';
-import type { CallContext } from '../shared/callable';
+import { requireCaller, requireNonOwner } from '../common/authorization';
+import type { CallContext } from '../common/callable';
 import { commitTeamChange } from '../teams/teamChange';
 import { readMembership, REMOVED_STATUS, writeMembership } from './memberships';
 

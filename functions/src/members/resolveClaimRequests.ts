@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { getTeamPath, isCoachRole, type CallableInput, type ClaimRequest } from '@varsity99/core';
 
-import { requireCaller } from '../shared/authorization';
-import type { CallContext } from '../shared/callable';
-import { getCollection } from '../shared/collections';
-import { createRefusal } from '../shared/errors';
+import { requireCaller } from '../common/authorization';
+import type { CallContext } from '../common/callable';
+import { getCollection } from '../common/collections';
+import { createRefusal } from '../common/errors';
 import { commitTeamChange, type TeamChange } from '../teams/teamChange';
 import { getClaimRequestReference } from './claimRequests';
 import {

@@ -1,7 +1,7 @@
 import { isHeadCoachRole, type CallableInput } from '@varsity99/core';
 
-import { requireCaller } from '../shared/authorization';
-import type { CallContext } from '../shared/callable';
+import { requireCaller } from '../common/authorization';
+import type { CallContext } from '../common/callable';
 import { commitTeamChange } from '../teams/teamChange';
 import { reactivateMembership } from './memberships';
 

@@ -6,7 +6,7 @@ import { DocumentReference } from 'firebase-admin/firestore';
 import { giveAwards, listPosts, revokeAward } from '../../../tests/support/awardFixtures';
 import { createBackend } from '../../../tests/support/backend';
 import { createTeamWithPlayer } from '../../../tests/support/seasonFixtures';
-import { getCollection } from '../shared/collections';
+import { getCollection } from '../common/collections';
 import { syncReactionCount } from './syncReactionCount';
 
 const backend = createBackend();

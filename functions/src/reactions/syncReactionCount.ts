@@ -1,8 +1,8 @@
 import { getSeasonPath, type SeasonKey } from '@varsity99/core';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { getCollection } from '../shared/collections';
-import { retryOnConflict } from '../shared/retryOnConflict';
+import { getCollection } from '../common/collections';
+import { retryOnConflict } from '../common/retryOnConflict';
 
 /** Returns whether it wrote, which it does only for an existing post whose count is wrong. */
 async function correctReactionCount(

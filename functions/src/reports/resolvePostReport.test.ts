@@ -11,7 +11,7 @@ import {
   SEASON_START,
 } from '../../../tests/support/seasonFixtures';
 import { addUnclaimedPlayers } from '../../../tests/support/teamFixtures';
-import { getCollection } from '../shared/collections';
+import { getCollection } from '../common/collections';
 import { handleResolvePostReport } from './resolvePostReport';
 
 const backend = createBackend();

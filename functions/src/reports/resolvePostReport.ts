@@ -9,9 +9,9 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { requireActiveSeason, runHeadCoachTransaction } from '../awards/headCoachTransaction';
 import { writeRevocations } from '../awards/revocations';
-import type { CallContext } from '../shared/callable';
-import { getCollection } from '../shared/collections';
-import { createRefusal } from '../shared/errors';
+import type { CallContext } from '../common/callable';
+import { getCollection } from '../common/collections';
+import { createRefusal } from '../common/errors';
 
 async function revokeReportedPost(
   { db, now }: CallContext,

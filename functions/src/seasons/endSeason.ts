@@ -7,9 +7,9 @@ import {
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { storeSeasonLeaderboards } from '../leaderboards/storeSeasonLeaderboards';
-import { requireCaller } from '../shared/authorization';
-import type { CallContext } from '../shared/callable';
-import { createRefusal } from '../shared/errors';
+import { requireCaller } from '../common/authorization';
+import type { CallContext } from '../common/callable';
+import { createRefusal } from '../common/errors';
 import { recomputeSeasonStats } from '../stats/recomputeSeasonStats';
 import { commitTeamChange } from '../teams/teamChange';
 import { getSeasonReference } from './seasonTransaction';

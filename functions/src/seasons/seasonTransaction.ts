@@ -7,8 +7,8 @@ import {
 } from '@varsity99/core';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { getCollection, getTeamReference, type RecordReference } from '../shared/collections';
-import { retryOnConflict } from '../shared/retryOnConflict';
+import { getCollection, getTeamReference, type RecordReference } from '../common/collections';
+import { retryOnConflict } from '../common/retryOnConflict';
 
 export interface SeasonContext {
   db: Firestore;

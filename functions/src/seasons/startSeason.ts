@@ -1,9 +1,9 @@
 import { findMember, isHeadCoachRole, type CallableInput } from '@varsity99/core';
 
 import { readMembership, REMOVED_STATUS, writeMembership } from '../members/memberships';
-import { requireCaller } from '../shared/authorization';
-import type { CallContext } from '../shared/callable';
-import { createRefusal } from '../shared/errors';
+import { requireCaller } from '../common/authorization';
+import type { CallContext } from '../common/callable';
+import { createRefusal } from '../common/errors';
 import { commitTeamChange, type TeamChange } from '../teams/teamChange';
 import { getSeasonReference } from './seasonTransaction';
 import { writeNewSeason } from './writeNewSeason';

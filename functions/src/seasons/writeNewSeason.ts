@@ -1,6 +1,6 @@
 import { getDayEnd, getTeamDate, getTeamPath, type Season } from '@varsity99/core';
 
-import { getCollection } from '../shared/collections';
+import { getCollection } from '../common/collections';
 import type { TeamChange } from '../teams/teamChange';
 
 /** Adds a season and makes it the team's active one. */

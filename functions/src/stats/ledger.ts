@@ -1,7 +1,7 @@
 import { getSeasonPath, type AwardLedger, type ScoredAward, type SeasonKey } from '@varsity99/core';
 import type { Firestore, Timestamp } from 'firebase-admin/firestore';
 
-import { getCollection, type RecordReference } from '../shared/collections';
+import { getCollection, type RecordReference } from '../common/collections';
 
 export type AwardsById = Record<string, ScoredAward>;
 

@@ -2,7 +2,7 @@ import { getSeasonPath, type SeasonKey } from '@varsity99/core';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { runSeasonTransaction } from '../seasons/seasonTransaction';
-import { getCollection } from '../shared/collections';
+import { getCollection } from '../common/collections';
 import { parseLedgerAwards, readLedger } from './ledger';
 import { writePlayerStats } from './writePlayerStats';
 

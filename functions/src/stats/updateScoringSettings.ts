@@ -11,9 +11,9 @@ import { Timestamp } from 'firebase-admin/firestore';
 
 import { storeSeasonLeaderboards } from '../leaderboards/storeSeasonLeaderboards';
 import { getSeasonReference } from '../seasons/seasonTransaction';
-import { requireCaller } from '../shared/authorization';
-import type { CallContext } from '../shared/callable';
-import { getCollection } from '../shared/collections';
+import { requireCaller } from '../common/authorization';
+import type { CallContext } from '../common/callable';
+import { getCollection } from '../common/collections';
 import { commitTeamChange, type TeamChange } from '../teams/teamChange';
 import { recomputeSeasonStats } from './recomputeSeasonStats';
 

@@ -8,7 +8,7 @@ import {
 } from '@varsity99/core';
 
 import type { SeasonContext } from '../seasons/seasonTransaction';
-import { getCollection } from '../shared/collections';
+import { getCollection } from '../common/collections';
 import { getLedgerReference, type AwardsById, type VersionedLedger } from './ledger';
 
 export type StatsContext = Omit<SeasonContext, 'team' | 'season'>;

@@ -15,11 +15,11 @@ import { getAccountLimitsReference, INITIAL_ACCOUNT_LIMITS } from '../accounts/a
 import { readJoinCode, writeNewJoinCode } from '../codes/joinCodes';
 import { writeNewMembership } from '../members/memberships';
 import { writeNewSeason } from '../seasons/writeNewSeason';
-import { requireCaller, requireExistingAccount } from '../shared/authorization';
-import type { CallContext } from '../shared/callable';
-import { getSettingsReference, getTeamReference } from '../shared/collections';
-import { createRefusal } from '../shared/errors';
-import { retryOnConflict } from '../shared/retryOnConflict';
+import { requireCaller, requireExistingAccount } from '../common/authorization';
+import type { CallContext } from '../common/callable';
+import { getSettingsReference, getTeamReference } from '../common/collections';
+import { createRefusal } from '../common/errors';
+import { retryOnConflict } from '../common/retryOnConflict';
 import type { TeamChange } from './teamChange';
 
 type Input = CallableInput<'createTeam'>;

@@ -8,10 +8,10 @@ import {
 import type { Firestore, Timestamp } from 'firebase-admin/firestore';
 
 import { detachMembership } from '../members/memberships';
-import { requireCaller } from '../shared/authorization';
-import type { CallContext } from '../shared/callable';
-import { getCollection, getTeamReference } from '../shared/collections';
-import { retryOnConflict } from '../shared/retryOnConflict';
+import { requireCaller } from '../common/authorization';
+import type { CallContext } from '../common/callable';
+import { getCollection, getTeamReference } from '../common/collections';
+import { retryOnConflict } from '../common/retryOnConflict';
 import { commitTeamChange, ignoreMissingTeam, type TeamChange } from './teamChange';
 
 /** At the SDK's default of 500, a season of 75,000 awards and their posts takes five minutes. */

@@ -1,9 +1,9 @@
 import type { TeamRecord } from '@varsity99/core';
 import { FieldValue, type Firestore, type WriteBatch } from 'firebase-admin/firestore';
 
-import { getTeamReference } from '../shared/collections';
-import { createRefusal, isRefusal } from '../shared/errors';
-import { retryOnConflict } from '../shared/retryOnConflict';
+import { getTeamReference } from '../common/collections';
+import { createRefusal, isRefusal } from '../common/errors';
+import { retryOnConflict } from '../common/retryOnConflict';
 
 /** Writes that commit together, and only if `team` is still current. */
 export interface TeamChange {

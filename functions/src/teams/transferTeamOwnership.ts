@@ -1,9 +1,9 @@
 import { isCoachRole, isHeadCoachRole, isStaffRole, type CallableInput } from '@varsity99/core';
 
 import { readActiveMembership, writeMembership } from '../members/memberships';
-import { requireCaller } from '../shared/authorization';
-import type { CallContext } from '../shared/callable';
-import { createRefusal } from '../shared/errors';
+import { requireCaller } from '../common/authorization';
+import type { CallContext } from '../common/callable';
+import { createRefusal } from '../common/errors';
 import { commitTeamChange } from './teamChange';
 
 /** Makes an active staff member the head coach, and the caller an assistant. */
