@@ -29,3 +29,8 @@ export * from './teams/defaultPresets';
 export * from './teams/joinCodes';
 export * from './teams/members';
 export * from './teams/permissions';
+export * from './competition';
+export * from './awarding';
+export * from './insights';
+export * from './program';
+export * from './scoringPreview';

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ToastHost } from './src/components/feedback/ToastHost';
+import { SessionGate } from './src/navigation/SessionGate';
+import type { Services } from './src/services/types';
+import { StoresProvider } from './src/stores/StoresProvider';
+import { paperTheme } from './theme';
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StoresProvider services={services}>
+          <PaperProvider theme={paperTheme}>
+            <SessionGate />
+            <ToastHost />
+          </PaperProvider>
+        </StoresProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { FirebaseApp } from 'firebase/app';
+import {
+  getReactNativePersistence,
+  initializeAuth,
+  type Auth,
+  type Persistence,
+} from 'firebase/auth';
+import { getFirestore, type Firestore } from 'firebase/firestore';
+import { getFunctions, type Functions } from 'firebase/functions';
+
+// The SDK exports this function from its React Native build, but omits it from its typings.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(storage: typeof AsyncStorage): Persistence;
+}
+
+export interface FirebaseHandles {
+  auth: Auth;
+  db: Firestore;
+  functions: Functions;
+}
+
+export function createFirebaseHandles(
+  firebaseApp: FirebaseApp,
+  persistence: Persistence = getReactNativePersistence(AsyncStorage),
+): FirebaseHandles {
+  return {
+    auth: initializeAuth(firebaseApp, { persistence }),
+    db: getFirestore(firebaseApp),
+    functions: getFunctions(firebaseApp),
+  };
+}

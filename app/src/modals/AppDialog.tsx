@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+
+import { colors, cornerRadius, spacing } from '../../theme';
+import { AppText } from '../components/base/AppText';
+import { KeyboardSafeOverlay } from '../components/layout/KeyboardSafeOverlay';
+import { getText } from '../translations';
+
+interface AppDialogProps {
+  title: string;
+  /** Called for Android's back button and a tap outside. */
+  onDismiss: () => void;
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+/** Shows while it is mounted. Its content has the stores and the team, but no navigation context. */
+export function AppDialog({ title, onDismiss, actions, children }: AppDialogProps): ReactElement {
+  return (
+    <Portal>
+      <KeyboardSafeOverlay>
+        <Modal
+          visible
+          onDismiss={onDismiss}
+          overlayAccessibilityLabel={getText('common.dismissDialog')}
+          contentContainerStyle={styles.dialog}
+        >
+          <AppText variant="subheading" role="heading" style={styles.title}>
+            {title}
+          </AppText>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>{actions}</View>
+        </Modal>
+      </KeyboardSafeOverlay>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    maxHeight: '90%',
+    marginHorizontal: spacing.lg,
+    backgroundColor: colors.surface,
+    borderRadius: cornerRadius,
+  },
+  title: { padding: spacing.lg, borderBottomColor: colors.border, borderBottomWidth: 1 },
+  content: { gap: spacing.md, padding: spacing.lg },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
+});

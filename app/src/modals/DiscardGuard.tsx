@@ -1,0 +1,38 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { getText } from '../translations';
+import { ConfirmDialog } from './ConfirmDialog';
+
+interface DiscardGuardProps {
+  hasChanges: boolean;
+  /** Set it after a save, in place of calling `goBack`, to close the screen without a question. */
+  shouldClose?: boolean;
+}
+
+/** Asks before the user leaves a screen with unsaved input. */
+export function DiscardGuard({
+  hasChanges,
+  shouldClose = false,
+}: DiscardGuardProps): ReactElement | null {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasChanges && !shouldClose, ({ data }) => setBlockedAction(data.action));
+  useEffect(() => {
+    if (shouldClose) navigation.goBack();
+  }, [shouldClose, navigation]);
+
+  if (!blockedAction) return null;
+  return (
+    <ConfirmDialog
+      title={getText('discard.title')}
+      message={getText('discard.message')}
+      confirmLabel={getText('discard.confirm')}
+      cancelLabel={getText('discard.cancel')}
+      isDestructive
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+}

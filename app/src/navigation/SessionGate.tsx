@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { StartupScreen } from '../screens/onboarding/StartupScreen';
+import { useSession } from '../stores/session/useSession';
+import { useTeamSelection } from '../stores/session/useTeamSelection';
+import { CurrentTeamContext } from '../stores/team/currentTeam';
+import { useTeamLoader } from '../stores/team/useTeamLoader';
+import { RootNavigator } from './RootNavigator';
+
+function TeamGate({ userId, teamId }: { userId: string; teamId: string }): ReactElement {
+  const result = useTeamLoader(userId, teamId);
+  if (!result.data) return <StartupScreen result={result} />;
+  return (
+    <CurrentTeamContext value={result.data}>
+      <RootNavigator />
+    </CurrentTeamContext>
+  );
+}
+
+function AccountGate({ userId }: { userId: string }): ReactElement {
+  const selection = useTeamSelection(userId);
+  if (selection.data === undefined) return <StartupScreen result={selection} />;
+  if (selection.data === null) return <RootNavigator />;
+  return <TeamGate key={selection.data} userId={userId} teamId={selection.data} />;
+}
+
+/** Mounts a new navigator for each account and team, once their data has loaded. */
+export function SessionGate(): ReactElement {
+  const isRestoring = useSession((session) => session.isRestoring);
+  const userId = useSession((session) => session.account?.userId);
+  if (isRestoring) return <StartupScreen />;
+  return userId ? <AccountGate key={userId} userId={userId} /> : <RootNavigator />;
+}

@@ -1,0 +1,91 @@
+import {
+  getCurrentStreak,
+  hasCompetitionFeatures,
+  isStaffRole,
+  searchPlayers,
+} from '@varsity99/core';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../theme';
+import { EmptyCard } from '../../components/feedback/EmptyCard';
+import { QueryFallback } from '../../components/feedback/QueryFallback';
+import { SearchField } from '../../components/forms/SearchField';
+import { CardList } from '../../components/layout/CardList';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { NoMatchesCard } from '../../components/player/NoMatchesCard';
+import { JoinCodePanel } from '../../components/team/JoinCodePanel';
+import { RosterItem } from '../../listitems/RosterItem';
+import { useRootNavigation } from '../../navigation/routes';
+import { useCurrentTeam, useSeasonNow } from '../../stores/team/currentTeam';
+import { useRatedPlayers } from '../../stores/team/useRatedPlayers';
+import { getText } from '../../translations';
+
+export function RosterScreen(): ReactElement {
+  const navigation = useRootNavigation();
+  const { team, season, viewer } = useCurrentTeam();
+  const players = useRatedPlayers();
+  const now = useSeasonNow();
+  const [searchText, setSearchText] = useState('');
+  const canAward = isStaffRole(viewer.role) && season.status === 'active';
+
+  const openProfile = useCallback(
+    (membershipId: string) => navigation.navigate('PlayerProfile', { membershipId }),
+    [navigation],
+  );
+  const openAwardForm = useCallback(
+    (membershipId: string) => navigation.navigate('AwardPoints', { membershipIds: [membershipId] }),
+    [navigation],
+  );
+
+  if (!players.data) {
+    return (
+      <ScrollScreen>
+        <QueryFallback result={players} />
+      </ScrollScreen>
+    );
+  }
+  if (players.data.length === 0) {
+    return (
+      <ScrollScreen>
+        <EmptyCard
+          icon="account-group-outline"
+          title={getText('roster.emptyTitle')}
+          message={canAward ? getText('roster.emptyBody') : undefined}
+        >
+          {canAward && <JoinCodePanel codeType="player" />}
+        </EmptyCard>
+      </ScrollScreen>
+    );
+  }
+  return (
+    <>
+      <View style={styles.toolbar}>
+        <SearchField
+          label={getText('common.searchPlayers')}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      </View>
+      <CardList
+        data={searchPlayers(players.data, searchText)}
+        keyExtractor={(player) => player.membershipId}
+        ListEmptyComponent={NoMatchesCard}
+        renderItem={({ item: player }) => (
+          <RosterItem
+            membershipId={player.membershipId}
+            displayName={player.displayName}
+            jerseyNumber={player.jerseyNumber}
+            gradYear={player.gradYear}
+            ovr={player.stats.ovr}
+            streak={hasCompetitionFeatures(team.tier) ? getCurrentStreak(player.stats, now) : null}
+            onOpen={openProfile}
+            onAward={canAward ? openAwardForm : null}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ toolbar: { padding: spacing.md, paddingBottom: 0 } });

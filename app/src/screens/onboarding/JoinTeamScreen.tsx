@@ -1,0 +1,137 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { joinFormSchema, STAFF_ROLES } from '@varsity99/core';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { AppButton } from '../../components/base/AppButton';
+import { FieldFrame } from '../../components/forms/FieldFrame';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { SegmentedControl } from '../../components/forms/SegmentedControl';
+import { Card } from '../../components/layout/Card';
+import { Fill, Row } from '../../components/layout/Row';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { DiscardGuard } from '../../modals/DiscardGuard';
+import type { ScreenProps } from '../../navigation/routes';
+import { useSession } from '../../stores/session/useSession';
+import { useAction, type ErrorCode } from '../../stores/useAction';
+import { useCallable } from '../../stores/useCallable';
+import { getText } from '../../translations';
+
+const JOIN_ROLES = ['player', ...STAFF_ROLES] as const;
+
+/** The refusals that show beside the code field. */
+const CODE_ERRORS: readonly ErrorCode[] = [
+  'codeNotFound',
+  'tooManyAttempts',
+  'staffRoleRequired',
+  'staffCodeRequired',
+  'removedFromTeam',
+  'teamFull',
+  'staffFull',
+];
+
+export function JoinTeamScreen({ navigation, route }: ScreenProps<'JoinTeam'>): ReactElement {
+  const joinTeam = useCallable('joinTeam');
+  const openTeam = useSession((session) => session.openTeam);
+  const { control, handleSubmit, setError, setValue, resetField, formState } = useForm({
+    resolver: valibotResolver(joinFormSchema),
+    defaultValues: {
+      code: route.params?.code ?? '',
+      role: 'player' as const,
+      displayName: '',
+      jerseyNumber: '',
+      gradYear: '',
+      isClaim: false,
+    },
+  });
+  const selectedRole = useWatch({ control, name: 'role' });
+
+  const submit = useAction(
+    handleSubmit(async ({ role, ...values }) => {
+      const { teamId, membershipId } = await joinTeam({
+        ...values,
+        staffRole: role === 'player' ? null : role,
+      });
+      if (membershipId === null) navigation.navigate('ClaimWaiting', { teamId });
+      else openTeam(teamId, 'joined');
+    }),
+    (errorCode) => {
+      const isCodeError = CODE_ERRORS.includes(errorCode);
+      if (isCodeError) setError('code', { message: errorCode });
+      return isCodeError;
+    },
+  );
+
+  function selectRole(role: (typeof JOIN_ROLES)[number]): void {
+    if (role !== 'player') {
+      // An invalid value in a hidden field would block the form with no visible error.
+      resetField('jerseyNumber');
+      resetField('gradYear');
+    }
+    setValue('role', role);
+  }
+
+  return (
+    <ScrollScreen
+      footer={
+        <AppButton
+          label={getText('joinTeam.submit')}
+          isLoading={submit.isPending}
+          onPress={submit.run}
+        />
+      }
+    >
+      <Card>
+        <FieldFrame label={getText('joinTeam.role')}>
+          <SegmentedControl
+            options={JOIN_ROLES}
+            value={selectedRole}
+            getLabel={(role) => getText(`joinTeam.roles.${role}`)}
+            onChange={selectRole}
+          />
+        </FieldFrame>
+        <FormTextField
+          control={control}
+          name="code"
+          label={getText('joinTeam.code')}
+          helperText={getText('joinTeam.codeHelper')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          autoComplete="off"
+        />
+        <FormTextField
+          control={control}
+          name="displayName"
+          label={getText('joinTeam.displayName')}
+          helperText={getText('joinTeam.displayNameHelper')}
+          autoCapitalize="words"
+          autoComplete="name"
+        />
+        {selectedRole === 'player' && (
+          <Row style={styles.details}>
+            <Fill>
+              <FormTextField
+                control={control}
+                name="jerseyNumber"
+                label={getText('joinTeam.jerseyNumber')}
+                inputMode="numeric"
+              />
+            </Fill>
+            <Fill>
+              <FormTextField
+                control={control}
+                name="gradYear"
+                label={getText('joinTeam.gradYear')}
+                inputMode="numeric"
+              />
+            </Fill>
+          </Row>
+        )}
+      </Card>
+      <DiscardGuard hasChanges={formState.isDirty} />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({ details: { alignItems: 'flex-start' } });

@@ -1,0 +1,14 @@
+import type { AppLinks } from '../../config';
+import type { FirebaseHandles } from '../data/firebaseHandles';
+import type { ConnectivityService } from './connectivity';
+import type { PhotoLibrary } from './devicePhotoLibrary';
+import type { PushService } from './pushService';
+
+/** What an entry point hands to `App`. */
+export interface Services {
+  firebase: FirebaseHandles;
+  push: PushService;
+  connectivity: ConnectivityService;
+  photoLibrary: PhotoLibrary;
+  links: AppLinks;
+}

@@ -1,0 +1,32 @@
+import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+
+import type { Services } from '../services/types';
+import { createDeviceStore, syncDeviceState } from './deviceStore';
+import { createLiveStore } from './live/liveStore';
+import { createSessionStore } from './session/sessionStore';
+import { syncSession } from './session/syncSession';
+import { StoresContext, type Stores } from './storesContext';
+import { createToastStore } from './toastStore';
+
+function createStores(services: Services): Stores {
+  return {
+    services,
+    session: createSessionStore(),
+    device: createDeviceStore(),
+    toast: createToastStore(),
+    live: createLiveStore(services.firebase),
+  };
+}
+
+interface StoresProviderProps {
+  services: Services;
+  children: ReactNode;
+}
+
+export function StoresProvider({ services, children }: StoresProviderProps): ReactElement {
+  const [stores] = useState(() => createStores(services));
+  useLayoutEffect(() => syncSession(stores), [stores]);
+  useLayoutEffect(() => syncDeviceState(stores), [stores]);
+  useLayoutEffect(() => () => stores.live.discard(), [stores]);
+  return <StoresContext value={stores}>{children}</StoresContext>;
+}

@@ -1,0 +1,51 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Account } from '../../data/auth';
+
+/** How the user came to the open team. It decides which screen shows first. */
+export type TeamEntry = 'created' | 'joined' | 'returned';
+
+interface AccountSession {
+  account: Account | null;
+  /** Null when the account has no team, and undefined until that is known. */
+  teamId: string | null | undefined;
+  teamEntry: TeamEntry;
+  /** The teams of the last known active memberships. One that drops out has its cache erased. */
+  knownTeamIds: string[];
+  /** A closed season that the user is browsing. Null shows the newest season. */
+  viewedSeasonId: string | null;
+  /** Why the open team was closed without the user asking, until they have read it. */
+  teamLossReason: 'removed' | 'deleted' | null;
+}
+
+export interface SessionState extends AccountSession {
+  /** True until the saved session or Auth has said who is signed in. */
+  isRestoring: boolean;
+  /** The code of an invitation link, kept across sign-up until Join Team shows it. */
+  pendingJoinCode: string | null;
+  openTeam: (teamId: string | null, teamEntry?: TeamEntry) => void;
+  viewSeason: (seasonId: string | null) => void;
+  setPendingJoinCode: (code: string | null) => void;
+  acknowledgeTeamLoss: () => void;
+}
+
+export const SIGNED_OUT_SESSION: AccountSession = {
+  account: null,
+  teamId: undefined,
+  teamEntry: 'returned',
+  knownTeamIds: [],
+  viewedSeasonId: null,
+  teamLossReason: null,
+};
+
+export function createSessionStore(): StoreApi<SessionState> {
+  return createStore<SessionState>((set) => ({
+    ...SIGNED_OUT_SESSION,
+    isRestoring: true,
+    pendingJoinCode: null,
+    openTeam: (teamId, teamEntry = 'returned') => set({ teamId, teamEntry, viewedSeasonId: null }),
+    viewSeason: (viewedSeasonId) => set({ viewedSeasonId }),
+    setPendingJoinCode: (pendingJoinCode) => set({ pendingJoinCode }),
+    acknowledgeTeamLoss: () => set({ teamLossReason: null }),
+  }));
+}

@@ -1,0 +1,46 @@
+import { findMemberByUserId } from '@varsity99/core';
+import { useEffect, useMemo } from 'react';
+
+import { querySeasons, queryTeam, queryTeamSettings } from '../../data/teams';
+import { saveLastTeam } from '../../data/users';
+import { useLiveQuery, type LiveResult } from '../live/useLiveQuery';
+import { useSession } from '../session/useSession';
+import { useOwnMemberships } from '../session/useTeamSelection';
+import { useServices } from '../storesContext';
+import type { CurrentTeam } from './currentTeam';
+
+function useLastTeamSaver(userId: string, teamId: string): void {
+  const { db } = useServices().firebase;
+  // The live membership is used, not the cached team, which can outlast a deleted account.
+  const displayName = useOwnMemberships().data?.find(
+    (membership) => membership.teamId === teamId && membership.status === 'active',
+  )?.displayName;
+
+  useEffect(() => {
+    if (displayName === undefined) return;
+    // After a failure, the next start saves it.
+    saveLastTeam(db, { id: userId, displayName, lastTeamId: teamId }).catch(() => undefined);
+  }, [db, userId, teamId, displayName]);
+}
+
+/** Loads what every screen of the open team needs. */
+export function useTeamLoader(userId: string, teamId: string): LiveResult<CurrentTeam> {
+  const viewedSeasonId = useSession((session) => session.viewedSeasonId);
+  const teamResult = useLiveQuery(queryTeam(teamId));
+  const seasonsResult = useLiveQuery(querySeasons(teamId));
+  const logoUrl = useLiveQuery(queryTeamSettings(teamId, 'logo')).data?.logoUrl ?? null;
+  useLastTeamSaver(userId, teamId);
+
+  const data = useMemo(() => {
+    const team = teamResult.data;
+    const viewer = team && findMemberByUserId(team, userId);
+    const seasons = [...(seasonsResult.data ?? [])].sort(
+      (left, right) => right.createdAt - left.createdAt,
+    );
+    const season = seasons.find(({ id }) => id === viewedSeasonId) ?? seasons[0];
+    if (!team || !viewer || !season) return undefined;
+    return { team, logoUrl, viewer, seasons, season, seasonKey: { teamId, seasonId: season.id } };
+  }, [userId, teamId, teamResult.data, seasonsResult.data, logoUrl, viewedSeasonId]);
+
+  return { ...teamResult, data, errorCode: teamResult.errorCode ?? seasonsResult.errorCode };
+}

@@ -1,0 +1,48 @@
+import { render } from '@testing-library/react-native';
+import { deleteApp } from 'firebase/app';
+import { signInWithEmailAndPassword } from 'firebase/auth';
+
+import { App } from '../../../app/App';
+import { devicePhotoLibrary } from '../../../app/src/services/devicePhotoLibrary';
+import { DEMO_LINKS } from '../../../dev/demoLinks';
+import { connectToEmulators } from '../../../dev/emulatorHandles';
+import { DEMO_PROJECT_ID } from '../../../dev/emulatorSettings';
+import { FakeConnectivityService } from '../../../dev/FakeConnectivityService';
+import { FakePushService } from '../../../dev/FakePushService';
+import { createBackend } from '../../support/backend';
+
+/** Admin access to the project that the app uses. Its triggers fire. */
+export const backend = createBackend(DEMO_PROJECT_ID);
+
+let runningApp = null;
+
+/** Ends the app's process, as far as a test can. AsyncStorage stays. */
+export async function quitApp() {
+  if (!runningApp) return;
+  const { view, services } = runningApp;
+  runningApp = null;
+  view.unmount();
+  await deleteApp(services.firebase.auth.app);
+}
+
+afterEach(quitApp);
+
+/**
+ * Renders the real App with a new Firebase client, and returns its services. A second call in one
+ * test is a restart. `ports` can point at proxies, and `services` overrides the stand-ins.
+ */
+export async function launchApp({ account, ports, services: overrides } = {}) {
+  await quitApp();
+  const services = {
+    firebase: connectToEmulators({ host: '127.0.0.1', ports }),
+    push: new FakePushService(),
+    connectivity: new FakeConnectivityService(),
+    photoLibrary: devicePhotoLibrary,
+    links: DEMO_LINKS,
+    ...overrides,
+  };
+  if (account)
+    await signInWithEmailAndPassword(services.firebase.auth, account.email, account.password);
+  runningApp = { services, view: render(<App services={services} />) };
+  return services;
+}
