@@ -1,15 +1,14 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { joinFormSchema, STAFF_ROLES } from '@varsity99/core';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { AppButton } from '../../components/base/AppButton';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { PlayerDetailFields } from '../../components/forms/PlayerDetailFields';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { Card } from '../../components/layout/Card';
-import { Fill, Row } from '../../components/layout/Row';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { DiscardGuard } from '../../modals/DiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
@@ -32,12 +31,13 @@ const CODE_ERRORS: readonly ErrorCode[] = [
 ];
 
 export function JoinTeamScreen({ navigation, route }: ScreenProps<'JoinTeam'>): ReactElement {
+  const linkedCode = route.params?.code;
   const joinTeam = useCallable('joinTeam');
   const openTeam = useSession((session) => session.openTeam);
   const { control, handleSubmit, setError, setValue, resetField, formState } = useForm({
     resolver: valibotResolver(joinFormSchema),
     defaultValues: {
-      code: route.params?.code ?? '',
+      code: linkedCode ?? '',
       role: 'player' as const,
       displayName: '',
       jerseyNumber: '',
@@ -46,6 +46,10 @@ export function JoinTeamScreen({ navigation, route }: ScreenProps<'JoinTeam'>): 
     },
   });
   const selectedRole = useWatch({ control, name: 'role' });
+
+  useEffect(() => {
+    if (linkedCode !== undefined) resetField('code', { defaultValue: linkedCode });
+  }, [linkedCode, resetField]);
 
   const submit = useAction(
     handleSubmit(async ({ role, ...values }) => {
@@ -100,38 +104,9 @@ export function JoinTeamScreen({ navigation, route }: ScreenProps<'JoinTeam'>): 
           autoCorrect={false}
           autoComplete="off"
         />
-        <FormTextField
-          control={control}
-          name="displayName"
-          label={getText('joinTeam.displayName')}
-          helperText={getText('joinTeam.displayNameHelper')}
-          autoCapitalize="words"
-          autoComplete="name"
-        />
-        {selectedRole === 'player' && (
-          <Row style={styles.details}>
-            <Fill>
-              <FormTextField
-                control={control}
-                name="jerseyNumber"
-                label={getText('joinTeam.jerseyNumber')}
-                inputMode="numeric"
-              />
-            </Fill>
-            <Fill>
-              <FormTextField
-                control={control}
-                name="gradYear"
-                label={getText('joinTeam.gradYear')}
-                inputMode="numeric"
-              />
-            </Fill>
-          </Row>
-        )}
+        <PlayerDetailFields control={control} isOwnName isNameOnly={selectedRole !== 'player'} />
       </Card>
       <DiscardGuard hasChanges={formState.isDirty} />
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({ details: { alignItems: 'flex-start' } });
