@@ -1,4 +1,4 @@
-import { DARK_TEXT_COLOR, type Category, type TeamColors } from '@varsity99/core';
+import { DARK_TEXT_COLOR, type BadgeCode, type Category, type TeamColors } from '@varsity99/core';
 import type { TextStyle } from 'react-native';
 import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
@@ -57,6 +57,33 @@ export const avatarColors = [
 ] as const;
 
 export const goldCardColors: TeamColors = { primaryColor: '#E3B025', secondaryColor: '#FFF6D6' };
+
+export interface EmblemColors {
+  rim: string;
+  face: string;
+  highlight: string;
+  symbol: string;
+}
+
+export const emblemColors: Record<BadgeCode | 'locked', EmblemColors> = {
+  count_on_me: { rim: '#115E59', face: '#0D9488', highlight: '#14B8A6', symbol: '#FFFFFF' },
+  alpha: { rim: '#881337', face: '#BE123C', highlight: '#E11D48', symbol: '#FFFFFF' },
+  gold_card: { rim: '#92610A', face: '#E3B025', highlight: '#F5C542', symbol: '#FFFFFF' },
+  locked: { rim: '#A1A1AA', face: '#D4D4D8', highlight: '#E4E4E7', symbol: '#FFFFFF' },
+};
+
+export const badgeTints: Record<BadgeCode, Tint> = {
+  count_on_me: { fill: '#F0FDFA', border: '#99F6E4', text: '#115E59' },
+  alpha: { fill: '#FFF1F2', border: '#FECDD3', text: '#881337' },
+  gold_card: tints.warning,
+};
+
+/** Gold, silver and bronze, for ranks 1 to 3. */
+export const medalTints: readonly Tint[] = [
+  { fill: '#FEF3C7', border: '#F5C542', text: '#78350F' },
+  { fill: '#F1F5F9', border: '#B6C2D2', text: '#334155' },
+  { fill: '#FFEDD5', border: '#E5A46B', text: '#7C2D12' },
+];
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const cornerRadius = 8;

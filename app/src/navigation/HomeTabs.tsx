@@ -1,11 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { isStaffRole } from '@varsity99/core';
+import { isCoachRole, isStaffRole } from '@varsity99/core';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, typography } from '../../theme';
 import { AppIcon, type IconName } from '../components/base/AppIcon';
+import { ClosedSeasonBanner } from '../components/seasons/ClosedSeasonBanner';
 import { FeedScreen } from '../screens/home/FeedScreen';
+import { InsightsScreen } from '../screens/home/InsightsScreen';
 import { MeScreen } from '../screens/home/MeScreen';
 import { RosterScreen } from '../screens/home/RosterScreen';
 import { useCurrentTeam } from '../stores/team/currentTeam';
@@ -28,28 +30,32 @@ export function HomeTabs(): ReactElement {
   const { viewer } = useCurrentTeam();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Tabs.Navigator
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        title: getText(`tabs.${route.name}`),
-        tabBarButtonTestID: `tab-${route.name}`,
-        tabBarActiveTintColor: colors.text,
-        tabBarInactiveTintColor: colors.mutedText,
-        tabBarLabelStyle: typography.chip,
-        tabBarAllowFontScaling: false,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-        tabBarIcon: ({ focused, color }) => (
-          <AppIcon
-            name={TAB_ICONS[route.name][focused ? 'active' : 'inactive']}
-            size={24}
-            color={color}
-          />
-        ),
-      })}
-    >
-      <Tabs.Screen name="Feed" component={FeedScreen} />
-      <Tabs.Screen name="Roster" component={RosterScreen} />
-      {!isStaffRole(viewer.role) && <Tabs.Screen name="Me" component={MeScreen} />}
-    </Tabs.Navigator>
+    <>
+      <ClosedSeasonBanner />
+      <Tabs.Navigator
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          title: getText(`tabs.${route.name}`),
+          tabBarButtonTestID: `tab-${route.name}`,
+          tabBarActiveTintColor: colors.text,
+          tabBarInactiveTintColor: colors.mutedText,
+          tabBarLabelStyle: typography.chip,
+          tabBarAllowFontScaling: false,
+          tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+          tabBarIcon: ({ focused, color }) => (
+            <AppIcon
+              name={TAB_ICONS[route.name][focused ? 'active' : 'inactive']}
+              size={24}
+              color={color}
+            />
+          ),
+        })}
+      >
+        <Tabs.Screen name="Feed" component={FeedScreen} />
+        <Tabs.Screen name="Roster" component={RosterScreen} />
+        {isCoachRole(viewer.role) && <Tabs.Screen name="Insights" component={InsightsScreen} />}
+        {!isStaffRole(viewer.role) && <Tabs.Screen name="Me" component={MeScreen} />}
+      </Tabs.Navigator>
+    </>
   );
 }

@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 
+import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { useRatedPlayers } from '../../stores/team/useRatedPlayers';
 import { getText } from '../../translations';
 import { EmptyCard } from '../feedback/EmptyCard';
 import { QueryFallback } from '../feedback/QueryFallback';
+import { NextStepCard } from '../insights/NextStepCard';
+import { ShareableOvrCard } from '../insights/ShareableOvrCard';
 import { ScrollScreen } from '../layout/ScrollScreen';
 import { OvrCard } from './OvrCard';
 
 export function PlayerProfile({ membershipId }: { membershipId: string }): ReactElement {
+  const isOwnProfile = useCurrentTeam().viewer.membershipId === membershipId;
   const players = useRatedPlayers();
   const player = players.data?.find((candidate) => candidate.membershipId === membershipId);
   return (
@@ -16,7 +20,13 @@ export function PlayerProfile({ membershipId }: { membershipId: string }): React
       {players.data && !player && (
         <EmptyCard icon="account-off-outline" title={getText('profile.notOnRoster')} />
       )}
-      {player && <OvrCard player={player} />}
+      {player && !isOwnProfile && <OvrCard player={player} />}
+      {player && isOwnProfile && (
+        <>
+          <ShareableOvrCard player={player} />
+          <NextStepCard player={player} />
+        </>
+      )}
     </ScrollScreen>
   );
 }
