@@ -1,1 +1,3 @@
-export {};
+export * from './reportGroups';
+export * from './timeZoneList';
+export * from './timeZones';

@@ -1,0 +1,43 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { CALLABLE_SCHEMAS } from '@varsity99/core';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { FormTextField } from '../components/forms/FormTextField';
+import { useCurrentTeam } from '../stores/team/currentTeam';
+import { useAction } from '../stores/useAction';
+import { useCallable } from '../stores/useCallable';
+import { getText } from '../translations';
+import { ConfirmDialog } from './ConfirmDialog';
+
+/** For staff only. A player's name is edited by a coach. */
+export function OwnNameDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const { team, viewer } = useCurrentTeam();
+  const updateMember = useCallable('updateMember');
+  const { control, handleSubmit } = useForm({
+    resolver: valibotResolver(CALLABLE_SCHEMAS.updateMember),
+    defaultValues: {
+      teamId: team.id,
+      membershipId: viewer.membershipId,
+      displayName: viewer.displayName,
+    },
+  });
+  const save = useAction(handleSubmit((values) => updateMember(values).then(onClose)));
+  return (
+    <ConfirmDialog
+      title={getText('settings.editName')}
+      message={getText('createTeam.displayNameHelper')}
+      confirmLabel={getText('common.save')}
+      isPending={save.isPending}
+      onConfirm={save.run}
+      onCancel={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={getText('createTeam.displayName')}
+        autoCapitalize="words"
+      />
+    </ConfirmDialog>
+  );
+}

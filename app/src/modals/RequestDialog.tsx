@@ -1,0 +1,37 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { useShowToast } from '../stores/toastStore';
+import { useAction } from '../stores/useAction';
+import { ConfirmDialog } from './ConfirmDialog';
+
+interface RequestDialogProps extends Omit<
+  ComponentProps<typeof ConfirmDialog>,
+  'isPending' | 'onConfirm' | 'onCancel'
+> {
+  sendRequest: () => Promise<unknown>;
+  successMessage: string;
+  onClose: () => void;
+}
+
+/** Confirms one request. It closes with a toast on success, and stays open after a failure. */
+export function RequestDialog({
+  sendRequest,
+  successMessage,
+  onClose,
+  ...dialogProps
+}: RequestDialogProps): ReactElement {
+  const showToast = useShowToast();
+  const request = useAction(async () => {
+    await sendRequest();
+    showToast({ message: successMessage });
+    onClose();
+  });
+  return (
+    <ConfirmDialog
+      {...dialogProps}
+      isPending={request.isPending}
+      onConfirm={request.run}
+      onCancel={onClose}
+    />
+  );
+}

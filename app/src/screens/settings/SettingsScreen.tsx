@@ -1,0 +1,91 @@
+import { isHeadCoachRole } from '@varsity99/core';
+import { useState, type ReactElement } from 'react';
+import { Linking } from 'react-native';
+
+import { tints } from '../../../theme';
+import { Card } from '../../components/layout/Card';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { NotificationSettings } from '../../components/notifications/NotificationSettings';
+import { MenuRow } from '../../components/settings/MenuRow';
+import { LeaveTeamDialog } from '../../modals/LeaveTeamDialog';
+import type { ScreenProps } from '../../navigation/routes';
+import { useSignOut } from '../../stores/session/useSignOut';
+import { useServices } from '../../stores/storesContext';
+import { useOptionalTeam } from '../../stores/team/currentTeam';
+import { useShowToast } from '../../stores/toastStore';
+import { getText } from '../../translations';
+import { AccountCard } from './AccountCard';
+import { TeamLinksCard } from './TeamLinksCard';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const currentTeam = useOptionalTeam();
+  const { links } = useServices();
+  const signOut = useSignOut();
+  const showToast = useShowToast();
+  const [isLeaveDialogOpen, setIsLeaveDialogOpen] = useState(false);
+
+  function openLink(url: string): void {
+    Linking.openURL(url).catch(() =>
+      showToast({ message: getText('settings.linkFailed', { url }) }),
+    );
+  }
+
+  return (
+    <ScrollScreen>
+      <AccountCard />
+      {currentTeam && <TeamLinksCard />}
+      {currentTeam && <NotificationSettings />}
+      <Card title={getText('settings.teamsSection')}>
+        <MenuRow
+          icon="swap-horizontal"
+          title={getText('settings.switchTeam')}
+          onPress={() => navigation.navigate('SwitchTeam')}
+        />
+        {currentTeam && (
+          <MenuRow
+            icon="plus"
+            title={getText('settings.addTeam')}
+            onPress={() => navigation.navigate('RoleChoice')}
+          />
+        )}
+      </Card>
+      <Card title={getText('settings.helpSection')}>
+        {currentTeam && (
+          <MenuRow
+            icon="play-circle-outline"
+            title={getText('settings.replayTutorial')}
+            onPress={() => navigation.navigate('Tutorial')}
+          />
+        )}
+        <MenuRow
+          icon="lifebuoy"
+          title={getText('settings.support')}
+          onPress={() => openLink(links.supportUrl)}
+        />
+        <MenuRow
+          icon="shield-lock-outline"
+          title={getText('welcome.privacyPolicy')}
+          onPress={() => openLink(links.privacyUrl)}
+        />
+      </Card>
+      <Card title={getText('settings.accountSection')}>
+        <MenuRow icon="logout" title={getText('common.signOut')} onPress={signOut} />
+        {currentTeam && !isHeadCoachRole(currentTeam.viewer.role) && (
+          <MenuRow
+            icon="exit-run"
+            tint={tints.error}
+            title={getText('settings.leaveTeam')}
+            onPress={() => setIsLeaveDialogOpen(true)}
+          />
+        )}
+        <MenuRow
+          icon="account-remove-outline"
+          tint={tints.error}
+          title={getText('settings.deleteAccount')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Card>
+      {isLeaveDialogOpen && <LeaveTeamDialog onClose={() => setIsLeaveDialogOpen(false)} />}
+    </ScrollScreen>
+  );
+}

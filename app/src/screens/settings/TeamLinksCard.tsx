@@ -1,0 +1,65 @@
+import { isCoachRole, isHeadCoachRole, isStaffRole } from '@varsity99/core';
+import type { ReactElement } from 'react';
+
+import { tints } from '../../../theme';
+import { Card } from '../../components/layout/Card';
+import { MenuRow } from '../../components/settings/MenuRow';
+import { useRootNavigation } from '../../navigation/routes';
+import { useReportAlertText } from '../../stores/program/useReportGroups';
+import { useCurrentTeam } from '../../stores/team/currentTeam';
+import { getText } from '../../translations';
+
+export function TeamLinksCard(): ReactElement {
+  const navigation = useRootNavigation();
+  const { season, viewer } = useCurrentTeam();
+  const reportAlertText = useReportAlertText();
+  return (
+    <Card title={getText('settings.teamSection')}>
+      {isHeadCoachRole(viewer.role) && (
+        <MenuRow
+          icon="cog-outline"
+          tint={tints.info}
+          title={getText('teamSettings.title')}
+          subtitle={getText(
+            reportAlertText ? 'teamSettings.reportedPosts' : 'settings.teamSettingsHelper',
+          )}
+          alertText={reportAlertText}
+          onPress={() => navigation.navigate('TeamSettings')}
+        />
+      )}
+      {isStaffRole(viewer.role) ? (
+        <MenuRow
+          icon="qrcode"
+          tint={tints.info}
+          title={getText('settings.codes')}
+          subtitle={getText('settings.codesHelper')}
+          onPress={() => navigation.navigate('TeamCodes')}
+        />
+      ) : (
+        <MenuRow
+          icon="star-outline"
+          tint={tints.info}
+          title={getText('settings.waysToEarn')}
+          subtitle={getText('settings.waysToEarnHelper')}
+          onPress={() => navigation.navigate('WaysToEarn')}
+        />
+      )}
+      {isCoachRole(viewer.role) && (
+        <MenuRow
+          icon="file-chart-outline"
+          tint={tints.info}
+          title={getText('settings.reports')}
+          subtitle={getText('settings.reportsHelper')}
+          onPress={() => navigation.navigate('Reports')}
+        />
+      )}
+      <MenuRow
+        icon="calendar-range"
+        tint={tints.info}
+        title={getText('seasons.title')}
+        subtitle={season.name}
+        onPress={() => navigation.navigate('Seasons')}
+      />
+    </Card>
+  );
+}

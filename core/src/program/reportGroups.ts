@@ -1,0 +1,24 @@
+import type { PostReport } from '../records/feed';
+
+/** The open reports of one post, which are resolved together. */
+export interface ReportGroup {
+  /** Unique across seasons, unlike the `postId` of a badge post. */
+  key: string;
+  seasonId: string;
+  postId: string;
+  /** Newest first. */
+  reports: [PostReport, ...PostReport[]];
+}
+
+/** Returns one group per post, with the most recently reported post first. */
+export function groupReportsByPost(reports: readonly PostReport[]): ReportGroup[] {
+  const groupsByKey = new Map<string, ReportGroup>();
+  for (const report of [...reports].sort((left, right) => right.createdAt - left.createdAt)) {
+    const { seasonId, postId } = report;
+    const key = `${seasonId}/${postId}`;
+    const group = groupsByKey.get(key);
+    if (group) group.reports.push(report);
+    else groupsByKey.set(key, { key, seasonId, postId, reports: [report] });
+  }
+  return [...groupsByKey.values()];
+}
