@@ -33,6 +33,8 @@ export interface PeriodStats {
 export interface PlayerStats extends RatingStats, StreakStats, PeriodStats {
   awardCount: number;
   lastAwardDate: string | null;
+  /** The team dates that have an award. Read them through `listAwardDates`. */
+  awardDateBitmap: string;
   lastAwardAt: number | null;
   lastIndividualAwardAt: number | null;
 }

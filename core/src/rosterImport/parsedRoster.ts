@@ -44,3 +44,25 @@ export function createRejectedRoster(
 ): ParsedRoster {
   return { players: [], errors: [{ rowNumber, errorCode }] };
 }
+
+export interface RosterErrorGroup {
+  errorCode: RosterErrorCode;
+  rowCount: number;
+  /** Runs of consecutive rows. */
+  rowRanges: { firstRowNumber: number; lastRowNumber: number }[];
+}
+
+/** Groups the errors that have a row by `errorCode`. `errors` must be in row order. */
+export function groupRosterErrors(errors: readonly RosterError[]): RosterErrorGroup[] {
+  const groupsByCode = new Map<RosterErrorCode, RosterErrorGroup>();
+  for (const { errorCode, rowNumber } of errors) {
+    if (rowNumber === null) continue;
+    const group = groupsByCode.get(errorCode) ?? { errorCode, rowCount: 0, rowRanges: [] };
+    groupsByCode.set(errorCode, group);
+    group.rowCount += 1;
+    const range = group.rowRanges.at(-1);
+    if (range?.lastRowNumber === rowNumber - 1) range.lastRowNumber = rowNumber;
+    else group.rowRanges.push({ firstRowNumber: rowNumber, lastRowNumber: rowNumber });
+  }
+  return [...groupsByCode.values()];
+}

@@ -20,6 +20,17 @@ export function shiftDate(date: string, dayCount: number): string {
   return formatUtcDate(Date.parse(date) + dayCount * millisecondsInDay);
 }
 
+/** Includes both ends. */
+export interface DateInterval {
+  startDate: string;
+  endDate: string;
+}
+
+export function listDates({ startDate, endDate }: DateInterval): string[] {
+  const dayCount = (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay + 1;
+  return Array.from({ length: dayCount }, (_, index) => shiftDate(startDate, index));
+}
+
 export function getWeekStartDate(date: string): string {
   return shiftDate(date, -getWeekdayIndex(date));
 }

@@ -2,6 +2,7 @@ import { LIMITS } from '../limits';
 import type { ScoredAward } from '../records/award';
 import type { PlayerStats, StatsWithBadges } from '../records/stats';
 import type { ScoringSettings } from '../records/team';
+import { encodeAwardDates } from './awardDates';
 import { getTeamDate } from './calendar';
 import { computePeriodStats } from './periods';
 import { computeRatingStats, DEFAULT_RATING_SCALE, sortByCreation } from './ratings';
@@ -18,6 +19,7 @@ export const ZERO_STATS: StatsWithBadges = {
   weekExpiresAt: 0,
   awardCount: 0,
   lastAwardDate: null,
+  awardDateBitmap: '',
   lastAwardAt: null,
   lastIndividualAwardAt: null,
   badgeCodes: [],
@@ -35,14 +37,17 @@ interface PlayerStatsInput extends ScoringSettings {
 
 export function computePlayerStats({ awards, now, ...settings }: PlayerStatsInput): PlayerStats {
   const sortedAwards = sortByCreation(awards);
-  const lastAwardAt = sortedAwards.at(-1)?.createdAt ?? null;
+  const awardDates = [
+    ...new Set(sortedAwards.map((award) => getTeamDate(award.createdAt, settings.timeZone))),
+  ];
   return {
     ...computeRatingStats(sortedAwards, settings.ratingScale),
-    ...computeStreakStats(sortedAwards, settings, now),
+    ...computeStreakStats(awardDates, settings, now),
     ...computePeriodStats(sortedAwards, settings, now),
     awardCount: awards.length,
-    lastAwardAt,
-    lastAwardDate: lastAwardAt === null ? null : getTeamDate(lastAwardAt, settings.timeZone),
+    lastAwardAt: sortedAwards.at(-1)?.createdAt ?? null,
+    lastAwardDate: awardDates.at(-1) ?? null,
+    awardDateBitmap: encodeAwardDates(awardDates),
     lastIndividualAwardAt: sortedAwards.filter(isIndividualAward).at(-1)?.createdAt ?? null,
   };
 }

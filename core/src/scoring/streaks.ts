@@ -1,7 +1,6 @@
-import type { ScoredAward } from '../records/award';
 import type { StreakStats } from '../records/stats';
 import type { ScoringSettings } from '../records/team';
-import { getDayEnd, getDayStart, getNextSchoolDay, getTeamDate, isSchoolDay } from './calendar';
+import { getDayEnd, getDayStart, getNextSchoolDay, isSchoolDay } from './calendar';
 
 export const NO_STREAK: StreakStats = {
   currentStreak: 0,
@@ -14,15 +13,16 @@ export function getCurrentStreak(stats: StreakStats, now: number): number {
   return stats.streakExpiresAt !== null && now < stats.streakExpiresAt ? stats.currentStreak : 0;
 }
 
-export function computeStreakStats(
-  sortedAwards: readonly ScoredAward[],
-  settings: ScoringSettings,
-  now: number,
-): StreakStats {
-  const { timeZone } = settings;
-  const noSchoolDates = new Set(settings.noSchoolDates);
-  const awardDates = new Set(sortedAwards.map((award) => getTeamDate(award.createdAt, timeZone)));
+interface StreakCounts extends Pick<StreakStats, 'currentStreak' | 'bestStreak'> {
+  /** The school day that continues the last streak. Null when no school day has an award. */
+  dueDate: string | null;
+}
 
+/** `awardDates` must be distinct and ascending. */
+export function countStreaks(
+  awardDates: readonly string[],
+  noSchoolDates: ReadonlySet<string>,
+): StreakCounts {
   let currentStreak = 0;
   let bestStreak = 0;
   let dueDate: string | null = null;
@@ -32,6 +32,15 @@ export function computeStreakStats(
     bestStreak = Math.max(bestStreak, currentStreak);
     dueDate = getNextSchoolDay(date, noSchoolDates);
   }
+  return { currentStreak, bestStreak, dueDate };
+}
+
+export function computeStreakStats(
+  awardDates: readonly string[],
+  { timeZone, noSchoolDates }: ScoringSettings,
+  now: number,
+): StreakStats {
+  const { currentStreak, bestStreak, dueDate } = countStreaks(awardDates, new Set(noSchoolDates));
   if (dueDate === null) return NO_STREAK;
 
   const stats: StreakStats = {

@@ -1,1 +1,3 @@
-export {};
+export * from './badgePreview';
+export * from './goldCardPoints';
+export * from './noSchoolDates';
