@@ -7,7 +7,7 @@ import { getText } from '../../translations';
 import { Fill, Row } from '../layout/Row';
 import { FormTextField } from './FormTextField';
 
-type PlayerFormValues = Record<keyof PlayerDetails, string>;
+export type PlayerFormValues = Record<keyof PlayerDetails, string>;
 
 interface PlayerDetailFieldsProps<TValues extends PlayerFormValues, TOutput> {
   control: Control<TValues, unknown, TOutput>;

@@ -1,9 +1,10 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { joinFormSchema, STAFF_ROLES } from '@varsity99/core';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { AppButton } from '../../components/base/AppButton';
+import { CheckboxRow } from '../../components/forms/CheckboxRow';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { PlayerDetailFields } from '../../components/forms/PlayerDetailFields';
@@ -45,7 +46,13 @@ export function JoinTeamScreen({ navigation, route }: ScreenProps<'JoinTeam'>): 
       isClaim: false,
     },
   });
-  const selectedRole = useWatch({ control, name: 'role' });
+  const [selectedRole, isClaim] = useWatch({ control, name: ['role', 'isClaim'] });
+  const [requestedTeamId, setRequestedTeamId] = useState<string | null>(null);
+
+  // It navigates in an effect, after the render that disables DiscardGuard.
+  useEffect(() => {
+    if (requestedTeamId) navigation.replace('ClaimWaiting', { teamId: requestedTeamId });
+  }, [navigation, requestedTeamId]);
 
   useEffect(() => {
     if (linkedCode !== undefined) resetField('code', { defaultValue: linkedCode });
@@ -57,7 +64,7 @@ export function JoinTeamScreen({ navigation, route }: ScreenProps<'JoinTeam'>): 
         ...values,
         staffRole: role === 'player' ? null : role,
       });
-      if (membershipId === null) navigation.navigate('ClaimWaiting', { teamId });
+      if (membershipId === null) setRequestedTeamId(teamId);
       else openTeam(teamId, 'joined');
     }),
     (errorCode) => {
@@ -105,8 +112,16 @@ export function JoinTeamScreen({ navigation, route }: ScreenProps<'JoinTeam'>): 
           autoComplete="off"
         />
         <PlayerDetailFields control={control} isOwnName isNameOnly={selectedRole !== 'player'} />
+        {selectedRole === 'player' && (
+          <CheckboxRow
+            label={getText('joinTeam.isClaim')}
+            helperText={getText('joinTeam.isClaimHelper')}
+            isChecked={isClaim}
+            onChange={(isChecked) => setValue('isClaim', isChecked)}
+          />
+        )}
       </Card>
-      <DiscardGuard hasChanges={formState.isDirty} />
+      <DiscardGuard hasChanges={formState.isDirty && requestedTeamId === null} />
     </ScrollScreen>
   );
 }

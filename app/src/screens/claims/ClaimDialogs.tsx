@@ -1,0 +1,89 @@
+import { searchPlayers, type ClaimRequest, type Member } from '@varsity99/core';
+import { useState, type ReactElement } from 'react';
+
+import { colors } from '../../../theme';
+import { AppIcon } from '../../components/base/AppIcon';
+import { RadioCard } from '../../components/forms/RadioCard';
+import { SearchField } from '../../components/forms/SearchField';
+import { ListRow } from '../../components/layout/ListRow';
+import { Fill, Row } from '../../components/layout/Row';
+import { NoMatchesCard } from '../../components/player/NoMatchesCard';
+import { ConfirmDialog } from '../../modals/ConfirmDialog';
+import { getText } from '../../translations';
+import { formatPlayerDetails } from '../../translations/formats';
+
+export interface ClaimMatch {
+  request: ClaimRequest;
+  player: Member;
+}
+
+interface LinkDialogProps {
+  onLink: (matches: ClaimMatch[]) => void;
+  onCancel: () => void;
+}
+
+export function PickPlayerDialog({
+  request,
+  players,
+  onLink,
+  onCancel,
+}: LinkDialogProps & { request: ClaimRequest; players: Member[] }): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const visiblePlayers = searchPlayers(players, searchText);
+  const selectedPlayer = visiblePlayers.find((player) => player.membershipId === selectedId);
+  return (
+    <ConfirmDialog
+      title={getText('claimRequests.pick.title', { name: request.displayName })}
+      message={getText('claimRequests.pick.message')}
+      confirmLabel={getText('claimRequests.commands.confirm')}
+      isConfirmDisabled={!selectedPlayer}
+      onConfirm={() => selectedPlayer && onLink([{ request, player: selectedPlayer }])}
+      onCancel={onCancel}
+    >
+      <SearchField
+        label={getText('common.searchPlayers')}
+        value={searchText}
+        onChange={setSearchText}
+      />
+      {visiblePlayers.length === 0 && <NoMatchesCard />}
+      {visiblePlayers.map((player) => (
+        <RadioCard
+          key={player.membershipId}
+          title={player.displayName}
+          subtitle={formatPlayerDetails(player)}
+          isSelected={player === selectedPlayer}
+          onSelect={() => setSelectedId(player.membershipId)}
+        />
+      ))}
+    </ConfirmDialog>
+  );
+}
+
+export function ConfirmMatchesDialog({
+  matches,
+  onLink,
+  onCancel,
+}: LinkDialogProps & { matches: ClaimMatch[] }): ReactElement {
+  return (
+    <ConfirmDialog
+      title={getText('claimRequests.confirmAll.title', { count: matches.length })}
+      message={getText('claimRequests.confirmAll.message')}
+      confirmLabel={getText('claimRequests.confirmAll.confirm')}
+      onConfirm={() => onLink(matches)}
+      onCancel={onCancel}
+    >
+      {matches.map(({ request, player }) => (
+        <Row key={request.userId} accessible>
+          <Fill>
+            <ListRow title={request.displayName} subtitle={formatPlayerDetails(request)} />
+          </Fill>
+          <AppIcon name="arrow-right" color={colors.mutedText} />
+          <Fill>
+            <ListRow title={player.displayName} subtitle={formatPlayerDetails(player)} />
+          </Fill>
+        </Row>
+      ))}
+    </ConfirmDialog>
+  );
+}

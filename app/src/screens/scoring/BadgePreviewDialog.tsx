@@ -1,0 +1,64 @@
+import { previewNewBadges, type ScoringSettings, type Season } from '@varsity99/core';
+import type { ReactElement } from 'react';
+
+import { tints } from '../../../theme';
+import { MemberAvatar } from '../../components/base/MemberAvatar';
+import { TintedChip } from '../../components/base/TintedChip';
+import { Notice } from '../../components/feedback/Notice';
+import { QueryFallback } from '../../components/feedback/QueryFallback';
+import { ListRow } from '../../components/layout/ListRow';
+import { ConfirmDialog } from '../../modals/ConfirmDialog';
+import { useScoredPlayers } from '../../stores/scoring/useScoredPlayers';
+import { getText } from '../../translations';
+
+interface BadgePreviewDialogProps {
+  season: Season;
+  settings: Omit<ScoringSettings, 'timeZone'>;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Lists the badges that saving `settings` grants. Saving stays disabled until they are known. */
+export function BadgePreviewDialog({
+  season,
+  settings,
+  ...handlers
+}: BadgePreviewDialogProps): ReactElement {
+  const players = useScoredPlayers(season.id);
+  const earners = (players.data ?? [])
+    .map((player) => ({ player, badgeCodes: previewNewBadges(player.stats, settings) }))
+    .filter(({ badgeCodes }) => badgeCodes.length > 0);
+
+  return (
+    <ConfirmDialog
+      title={getText('scoringSettings.preview.title')}
+      message={getText('scoringSettings.preview.message', { season: season.name })}
+      confirmLabel={getText('common.save')}
+      isConfirmDisabled={!players.data}
+      {...handlers}
+    >
+      {players.data ? (
+        <Notice
+          tone={earners.length > 0 ? 'warning' : 'info'}
+          icon="medal-outline"
+          message={getText('scoringSettings.preview.earners', { count: earners.length })}
+        />
+      ) : (
+        <QueryFallback result={players} />
+      )}
+      {earners.map(({ player, badgeCodes }) => (
+        <ListRow
+          key={player.membershipId}
+          title={player.displayName}
+          subtitle={badgeCodes.map((badgeCode) => getText(`badgeNames.${badgeCode}`)).join(' · ')}
+          leading={<MemberAvatar member={player} />}
+          trailing={
+            player.status === 'removed' && (
+              <TintedChip label={getText('common.formerPlayer')} tint={tints.neutral} />
+            )
+          }
+        />
+      ))}
+    </ConfirmDialog>
+  );
+}
