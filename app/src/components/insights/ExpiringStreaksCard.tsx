@@ -1,0 +1,46 @@
+import { listExpiringStreaks, type RatedPlayer } from '@varsity99/core';
+import type { ReactElement } from 'react';
+
+import { colors, tints, type Tint } from '../../../theme';
+import { useRootNavigation } from '../../navigation/routes';
+import { useSeasonNow } from '../../stores/team/currentTeam';
+import { getText } from '../../translations';
+import { AppButton } from '../base/AppButton';
+import { DashboardCard } from './DashboardCard';
+import { ExpandablePlayerList } from './ExpandablePlayerList';
+
+const STREAK_TINT: Tint = { ...tints.warning, text: colors.streak };
+
+export function ExpiringStreaksCard({
+  players,
+}: {
+  players: readonly RatedPlayer[];
+}): ReactElement {
+  const navigation = useRootNavigation();
+  const playersAtRisk = listExpiringStreaks(players, useSeasonNow());
+  const membershipIds = playersAtRisk.map((player) => player.membershipId);
+  const count = playersAtRisk.length;
+  return (
+    <DashboardCard
+      icon={count > 0 ? 'fire' : 'check'}
+      tint={count > 0 ? STREAK_TINT : tints.success}
+      title={getText('insights.streaks.title')}
+      subtitle={getText('insights.streaks.subtitle', { count })}
+    >
+      {count > 0 && (
+        <>
+          <AppButton
+            label={getText('insights.streaks.awardAll', { count })}
+            onPress={() => navigation.navigate('AwardPoints', { membershipIds })}
+          />
+          <ExpandablePlayerList
+            players={playersAtRisk}
+            getSubtitle={({ stats }) =>
+              getText('insights.streaks.length', { count: stats.currentStreak })
+            }
+          />
+        </>
+      )}
+    </DashboardCard>
+  );
+}
