@@ -5,7 +5,9 @@ import {
   type CodeType,
   type JoinCode,
   type Season,
+  type LogoSettings,
   type SettingsRecords,
+  type TeamColors,
   type TeamRecord,
 } from '@varsity99/core';
 import { query, where, type Firestore } from 'firebase/firestore';
@@ -45,5 +47,20 @@ export function changeTeamSettings<K extends keyof SettingsRecords>(
   const reference = getReference(db, getSettingsPath<K>(teamId), settingsId);
   return commitWrites(db, async (transaction) => {
     transaction.set(reference, applyChange((await transaction.get(reference)).data()));
+  });
+}
+
+export type Branding = Pick<TeamRecord, 'name' | 'sport'> & TeamColors;
+
+/** Saves `branding` and `logo` atomically. A null `logo` keeps the stored one. */
+export function saveBranding(
+  db: Firestore,
+  teamId: string,
+  branding: Branding,
+  logo: LogoSettings | null,
+): Promise<void> {
+  return commitWrites(db, async (transaction) => {
+    transaction.update(getReference(db, getRootPath('teams'), teamId), { ...branding });
+    if (logo) transaction.set(getReference(db, getSettingsPath<'logo'>(teamId), 'logo'), logo);
   });
 }

@@ -6,18 +6,23 @@ import { useSession } from '../stores/session/useSession';
 import { getText } from '../translations';
 import { AppDialog } from './AppDialog';
 
-/** Tells the user why the team that they had open is gone. */
+/**
+ * Tells the user that the team they had open is gone. One message covers removal and team deletion,
+ * because `deleteTeam` starts by removing every member.
+ */
 export function TeamLossDialog(): ReactElement | null {
-  const reason = useSession((session) => session.teamLossReason);
+  const lostTeam = useSession((session) => session.lostTeam);
   const acknowledgeTeamLoss = useSession((session) => session.acknowledgeTeamLoss);
-  if (!reason) return null;
+  if (!lostTeam) return null;
   return (
     <AppDialog
-      title={getText(`teamLoss.${reason}.title`)}
+      title={getText('teamLoss.title', {
+        team: lostTeam.teamName ?? getText('teamLoss.unnamedTeam'),
+      })}
       onDismiss={acknowledgeTeamLoss}
       actions={<AppButton label={getText('common.ok')} onPress={acknowledgeTeamLoss} />}
     >
-      <AppText variant="secondary">{getText(`teamLoss.${reason}.message`)}</AppText>
+      <AppText variant="secondary">{getText('teamLoss.message')}</AppText>
     </AppDialog>
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { StartupScreen } from '../screens/onboarding/StartupScreen';
+import { DeletionScreen } from '../screens/settings/DeletionScreen';
+import { usePendingDeletion } from '../stores/program/useDeletion';
 import { useSession } from '../stores/session/useSession';
 import { useTeamSelection } from '../stores/session/useTeamSelection';
 import { CurrentTeamContext } from '../stores/team/currentTeam';
@@ -17,11 +19,19 @@ function TeamGate({ userId, teamId }: { userId: string; teamId: string }): React
   );
 }
 
-function AccountGate({ userId }: { userId: string }): ReactElement {
+function SelectionGate({ userId }: { userId: string }): ReactElement {
   const selection = useTeamSelection(userId);
   if (selection.data === undefined) return <StartupScreen result={selection} />;
   if (selection.data === null) return <RootNavigator />;
   return <TeamGate key={selection.data} userId={userId} teamId={selection.data} />;
+}
+
+/** A deletion replaces the navigator, so that no screen or effect writes to the data being deleted. */
+function AccountGate({ userId }: { userId: string }): ReactElement {
+  const pendingDeletion = usePendingDeletion(userId);
+  if (pendingDeletion === undefined) return <StartupScreen />;
+  if (pendingDeletion) return <DeletionScreen userId={userId} deletion={pendingDeletion} />;
+  return <SelectionGate userId={userId} />;
 }
 
 /** Mounts a new navigator for each account and team, once their data has loaded. */

@@ -13,6 +13,7 @@ const STRIPES_SIZE = 72;
 
 interface TeamBannerProps {
   teamName: string;
+  title?: string;
   subtitle: string;
   logoUrl: string | null;
   teamColors: TeamColors;
@@ -21,6 +22,7 @@ interface TeamBannerProps {
 /** A team's name, logo and both colors. */
 export function TeamBanner({
   teamName,
+  title = teamName,
   subtitle,
   logoUrl,
   teamColors: { primaryColor, secondaryColor },
@@ -36,7 +38,7 @@ export function TeamBanner({
         <TeamLogo teamName={teamName} logoUrl={logoUrl} size={64} textColor={color} />
         <Fill style={styles.names}>
           <AppText variant="heading" color={color} numberOfLines={2}>
-            {teamName}
+            {title}
           </AppText>
           <AppText color={color} numberOfLines={2}>
             {subtitle}

@@ -6,6 +6,7 @@ import { Card } from '../../components/layout/Card';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { MenuRow } from '../../components/settings/MenuRow';
 import { TeamBanner } from '../../components/settings/TeamBanner';
+import { DeleteTeamDialog } from '../../modals/DeleteTeamDialog';
 import { TierDialog } from '../../modals/TierDialog';
 import { formatTimeZone, TimeZoneDialog } from '../../modals/TimeZoneDialog';
 import { TransferTeamDialog } from '../../modals/TransferTeamDialog';
@@ -14,7 +15,12 @@ import { useReportAlertText } from '../../stores/program/useReportGroups';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 
-const DIALOGS = { tier: TierDialog, timeZone: TimeZoneDialog, transfer: TransferTeamDialog };
+const DIALOGS = {
+  tier: TierDialog,
+  timeZone: TimeZoneDialog,
+  transfer: TransferTeamDialog,
+  delete: DeleteTeamDialog,
+};
 
 export function TeamSettingsScreen({ navigation }: ScreenProps<'TeamSettings'>): ReactElement {
   const { team, logoUrl } = useCurrentTeam();
@@ -120,6 +126,13 @@ export function TeamSettingsScreen({ navigation }: ScreenProps<'TeamSettings'>):
           title={getText('teamSettings.transfer')}
           subtitle={getText('teamSettings.transferHelper')}
           onPress={() => setDialogName('transfer')}
+        />
+        <MenuRow
+          icon="trash-can-outline"
+          tint={tints.error}
+          title={getText('teamSettings.delete')}
+          subtitle={getText('teamSettings.deleteHelper')}
+          onPress={() => setDialogName('delete')}
         />
       </Card>
       {Dialog && <Dialog onClose={() => setDialogName(null)} />}

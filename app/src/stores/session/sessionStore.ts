@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Account } from '../../data/auth';
+import type { PendingDeletion } from '../../data/pendingDeletion';
 
 /** How the user came to the open team. It decides which screen shows first. */
 export type TeamEntry = 'created' | 'joined' | 'returned';
@@ -14,8 +15,12 @@ interface AccountSession {
   knownTeamIds: string[];
   /** A closed season that the user is browsing. Null shows the newest season. */
   viewedSeasonId: string | null;
-  /** Why the open team was closed without the user asking, until they have read it. */
-  teamLossReason: 'removed' | 'deleted' | null;
+  /** The open team's name, kept because the team cannot be read once access is lost. */
+  teamName: string | null;
+  /** The open team that was closed without the user asking, until they acknowledge it. */
+  lostTeam: { teamName: string | null } | null;
+  /** A confirmed deletion that has not completed. Undefined until storage has been read. */
+  pendingDeletion: PendingDeletion | null | undefined;
 }
 
 export interface SessionState extends AccountSession {
@@ -35,7 +40,9 @@ export const SIGNED_OUT_SESSION: AccountSession = {
   teamEntry: 'returned',
   knownTeamIds: [],
   viewedSeasonId: null,
-  teamLossReason: null,
+  teamName: null,
+  lostTeam: null,
+  pendingDeletion: undefined,
 };
 
 export function createSessionStore(): StoreApi<SessionState> {
@@ -43,9 +50,10 @@ export function createSessionStore(): StoreApi<SessionState> {
     ...SIGNED_OUT_SESSION,
     isRestoring: true,
     pendingJoinCode: null,
-    openTeam: (teamId, teamEntry = 'returned') => set({ teamId, teamEntry, viewedSeasonId: null }),
+    openTeam: (teamId, teamEntry = 'returned') =>
+      set({ teamId, teamEntry, teamName: null, viewedSeasonId: null }),
     viewSeason: (viewedSeasonId) => set({ viewedSeasonId }),
     setPendingJoinCode: (pendingJoinCode) => set({ pendingJoinCode }),
-    acknowledgeTeamLoss: () => set({ teamLossReason: null }),
+    acknowledgeTeamLoss: () => set({ lostTeam: null }),
   }));
 }

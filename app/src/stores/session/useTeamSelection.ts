@@ -1,5 +1,5 @@
 import type { Membership } from '@varsity99/core';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { eraseCache } from '../../data/offlineCache';
 import { queryTeam } from '../../data/teams';
@@ -7,7 +7,6 @@ import { queryUser, queryUserMemberships } from '../../data/users';
 import { getStoreKey } from '../live/liveStore';
 import { useLiveQuery, type LiveResult } from '../live/useLiveQuery';
 import { useStores, type Stores } from '../storesContext';
-import type { SessionState } from './sessionStore';
 import { useSession } from './useSession';
 
 /** The signed-in user's memberships in all teams, removed ones included. */
@@ -20,34 +19,45 @@ export function listActiveTeamIds(memberships: readonly Membership[]): string[] 
   return memberships.filter(({ status }) => status === 'active').map(({ teamId }) => teamId);
 }
 
-function getTeamLossReason(membership: Membership | undefined): SessionState['teamLossReason'] {
-  if (!membership) return 'deleted';
-  return membership.removalReason === 'removed' ? 'removed' : null;
-}
-
-/** Erases each team that the user no longer belongs to, and closes it if it is open. */
-function closeLostTeams(
+/** Erases each known team that is not in `activeTeamIds`, and closes it if it is open. */
+export function closeLostTeams(
   { session, live }: Stores,
   userId: string,
-  memberships: readonly Membership[],
+  activeTeamIds: string[],
 ): void {
   const { teamId, knownTeamIds, openTeam } = session.getState();
-  const activeTeamIds = listActiveTeamIds(memberships);
   const lostTeamIds = [...knownTeamIds, ...(teamId ? [teamId] : [])].filter(
     (id) => !activeTeamIds.includes(id),
   );
 
-  if (teamId && lostTeamIds.includes(teamId)) {
-    const membership = memberships.find((candidate) => candidate.teamId === teamId);
-    openTeam(activeTeamIds[0] ?? null);
-    session.setState({ teamLossReason: getTeamLossReason(membership) });
-  }
+  if (teamId && lostTeamIds.includes(teamId)) openTeam(activeTeamIds[0] ?? null);
   for (const lostTeamId of new Set(lostTeamIds)) {
     const keyPrefix = getStoreKey(userId, queryTeam(lostTeamId));
     live.discard(keyPrefix);
     void eraseCache(keyPrefix);
   }
   session.setState({ knownTeamIds: activeTeamIds });
+}
+
+/** Sets `lostTeam` if the open team's membership has ended and the user did not ask for that. */
+function detectTeamLoss({ session }: Stores, memberships: readonly Membership[]): void {
+  const { teamId, teamName } = session.getState();
+  if (!teamId) return;
+  const membership = memberships.find((candidate) => candidate.teamId === teamId);
+  if (!membership || membership.removalReason === 'removed')
+    session.setState({ lostTeam: { teamName } });
+}
+
+/** Opens a team to which the head coach has restored a user who has no other. */
+function openRestoredTeam({ session }: Stores, previousMemberships: readonly Membership[]): void {
+  const { teamId, knownTeamIds, openTeam } = session.getState();
+  const restoredMembership = previousMemberships.find(
+    (membership) =>
+      membership.removalReason === 'removed' && knownTeamIds.includes(membership.teamId),
+  );
+  if (teamId !== null || !restoredMembership) return;
+  openTeam(restoredMembership.teamId);
+  session.setState({ lostTeam: null });
 }
 
 /** Keeps the open team in step with the user's memberships. Yields its id, or null for no team. */
@@ -57,9 +67,14 @@ export function useTeamSelection(userId: string): LiveResult<string | null> {
   const openTeam = useSession((session) => session.openTeam);
   const memberships = useOwnMemberships();
   const user = useLiveQuery(teamId === undefined ? queryUser(userId) : null);
+  const previousMembershipsRef = useRef<Membership[]>([]);
 
   useEffect(() => {
-    if (memberships.data) closeLostTeams(stores, userId, memberships.data);
+    if (!memberships.data) return;
+    detectTeamLoss(stores, memberships.data);
+    closeLostTeams(stores, userId, listActiveTeamIds(memberships.data));
+    openRestoredTeam(stores, previousMembershipsRef.current);
+    previousMembershipsRef.current = memberships.data;
   }, [stores, userId, memberships.data]);
 
   useEffect(() => {

@@ -6,7 +6,7 @@ import { saveLastTeam } from '../../data/users';
 import { useLiveQuery, type LiveResult } from '../live/useLiveQuery';
 import { useSession } from '../session/useSession';
 import { useOwnMemberships } from '../session/useTeamSelection';
-import { useServices } from '../storesContext';
+import { useServices, useStores } from '../storesContext';
 import type { CurrentTeam } from './currentTeam';
 
 function useLastTeamSaver(userId: string, teamId: string): void {
@@ -23,17 +23,17 @@ function useLastTeamSaver(userId: string, teamId: string): void {
   }, [db, userId, teamId, displayName]);
 }
 
-/** Loads what every screen of the open team needs. */
-export function useTeamLoader(userId: string, teamId: string): LiveResult<CurrentTeam> {
+/** Loads what every screen of a team needs. `teamId` can be any team of the signed-in user. */
+export function useTeamData(teamId: string): LiveResult<CurrentTeam> {
+  const userId = useSession((session) => session.account?.userId);
   const viewedSeasonId = useSession((session) => session.viewedSeasonId);
   const teamResult = useLiveQuery(queryTeam(teamId));
   const seasonsResult = useLiveQuery(querySeasons(teamId));
   const logoUrl = useLiveQuery(queryTeamSettings(teamId, 'logo')).data?.logoUrl ?? null;
-  useLastTeamSaver(userId, teamId);
 
   const data = useMemo(() => {
     const team = teamResult.data;
-    const viewer = team && findMemberByUserId(team, userId);
+    const viewer = team && userId ? findMemberByUserId(team, userId) : null;
     const seasons = [...(seasonsResult.data ?? [])].sort(
       (left, right) => right.createdAt - left.createdAt,
     );
@@ -43,4 +43,16 @@ export function useTeamLoader(userId: string, teamId: string): LiveResult<Curren
   }, [userId, teamId, teamResult.data, seasonsResult.data, logoUrl, viewedSeasonId]);
 
   return { ...teamResult, data, errorCode: teamResult.errorCode ?? seasonsResult.errorCode };
+}
+
+/** Loads the open team, and records it for the next sign-in and for the loss dialog. */
+export function useTeamLoader(userId: string, teamId: string): LiveResult<CurrentTeam> {
+  const { session } = useStores();
+  const result = useTeamData(teamId);
+  const teamName = result.data?.team.name;
+  useLastTeamSaver(userId, teamId);
+  useEffect(() => {
+    if (teamName !== undefined) session.setState({ teamName });
+  }, [session, teamName]);
+  return result;
 }

@@ -1,0 +1,130 @@
+import { findMember, type FeedPost, type ReportGroup } from '@varsity99/core';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { categoryTints, colors, tints } from '../../theme';
+import { AppButton } from '../components/base/AppButton';
+import { AppText } from '../components/base/AppText';
+import { CATEGORY_ICONS } from '../components/base/CategoryChip';
+import { IconCircle } from '../components/base/IconCircle';
+import { BadgeEmblem } from '../components/badges/BadgeEmblem';
+import { QueryFallback } from '../components/feedback/QueryFallback';
+import { Card } from '../components/layout/Card';
+import { ListRow } from '../components/layout/ListRow';
+import { RowCard } from '../components/layout/RowCard';
+import { ButtonRow } from '../components/settings/ButtonRow';
+import { RequestDialog } from '../modals/RequestDialog';
+import { useReportedPost } from '../stores/program/useReportGroups';
+import { useCurrentTeam } from '../stores/team/currentTeam';
+import { useCallable } from '../stores/useCallable';
+import { getText } from '../translations';
+import { formatShortDate } from '../translations/formats';
+
+function PostSummary({ post }: { post: FeedPost | null }): ReactElement {
+  const { team } = useCurrentTeam();
+  if (!post) return <AppText variant="secondary">{getText('reportReview.postGone')}</AppText>;
+
+  const players = post.playerMembershipIds.flatMap((id) => findMember(team, id) ?? []);
+  const onlyPlayer = players.length === 1 ? players[0] : undefined;
+  const title = onlyPlayer?.displayName ?? getText('common.playerCount', { count: players.length });
+  if (post.postType === 'badge') {
+    return (
+      <ListRow
+        title={title}
+        subtitle={getText(`badgeNames.${post.badgeCode}`)}
+        leading={<BadgeEmblem badgeCode={post.badgeCode} size={40} />}
+      />
+    );
+  }
+
+  const giverName =
+    findMember(team, post.giverMembershipId)?.displayName ?? getText('common.formerStaff');
+  const tint = categoryTints[post.category];
+  return (
+    <>
+      <ListRow
+        title={title}
+        subtitle={`${getText(`categories.${post.category}`)} · ${giverName}`}
+        leading={<IconCircle icon={CATEGORY_ICONS[post.category]} tint={tint} />}
+        trailing={
+          <AppText variant="heading" color={tint.text}>
+            +{post.points}
+          </AppText>
+        }
+      />
+      {post.note !== null && <AppText>{post.note}</AppText>}
+    </>
+  );
+}
+
+export function ReportGroupItem({ group }: { group: ReportGroup }): ReactElement {
+  const { team } = useCurrentTeam();
+  const postResult = useReportedPost(group);
+  const resolvePostReport = useCallable('resolvePostReport');
+  const [action, setAction] = useState<'revoke' | 'dismiss' | null>(null);
+  const post = postResult.data;
+  const canRevoke = post?.postType === 'award' && group.seasonId === team.activeSeasonId;
+
+  return (
+    <Card>
+      {post === undefined ? (
+        <QueryFallback result={postResult} />
+      ) : (
+        <RowCard style={styles.post}>
+          <PostSummary post={post} />
+        </RowCard>
+      )}
+      {group.reports.map((report) => (
+        <ListRow
+          key={report.id}
+          title={getText(`reportReview.reasons.${report.reason}.label`)}
+          subtitle={getText('reportReview.reportedBy', {
+            name:
+              findMember(team, report.reporterMembershipId)?.displayName ??
+              getText('reportReview.formerMember'),
+            date: formatShortDate(report.createdAt),
+          })}
+          leading={<IconCircle icon="flag" size={32} tint={tints.error} />}
+        />
+      ))}
+      {post && !canRevoke && (
+        <AppText variant="helper">
+          {getText(
+            post.postType === 'badge' ? 'reportReview.badgeNote' : 'reportReview.closedNote',
+          )}
+        </AppText>
+      )}
+      <ButtonRow>
+        <AppButton
+          variant="secondary"
+          label={getText('reportReview.dismiss.open')}
+          onPress={() => setAction('dismiss')}
+        />
+        {canRevoke && (
+          <AppButton
+            variant="destructive"
+            label={getText('reportReview.revoke.open')}
+            onPress={() => setAction('revoke')}
+          />
+        )}
+      </ButtonRow>
+      {action && (
+        <RequestDialog
+          title={getText(`reportReview.${action}.title`)}
+          message={getText(`reportReview.${action}.message`, {
+            count: post?.playerMembershipIds.length ?? 1,
+          })}
+          confirmLabel={getText(`reportReview.${action}.confirm`)}
+          isDestructive={action === 'revoke'}
+          sendRequest={() =>
+            resolvePostReport({ teamId: team.id, reportId: group.reports[0].id, action })
+          }
+          successMessage={getText(`reportReview.${action}.done`)}
+          onClose={() => setAction(null)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ post: { backgroundColor: colors.page } });

@@ -1,0 +1,40 @@
+import { normalizeName } from '@varsity99/core';
+import { useState, type ReactElement } from 'react';
+
+import { FieldFrame } from '../components/forms/FieldFrame';
+import { OutlinedInput } from '../components/forms/OutlinedInput';
+import { useStartDeletion } from '../stores/program/useDeletion';
+import { useCurrentTeam } from '../stores/team/currentTeam';
+import { useAction } from '../stores/useAction';
+import { getText } from '../translations';
+import { ConfirmDialog } from './ConfirmDialog';
+
+export function DeleteTeamDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const { team } = useCurrentTeam();
+  const startDeletion = useAction(useStartDeletion());
+  const [typedName, setTypedName] = useState('');
+  const label = getText('createTeam.name');
+  return (
+    <ConfirmDialog
+      title={getText('teamSettings.delete')}
+      message={getText('teamSettings.deleteMessage')}
+      confirmLabel={getText('teamSettings.deleteConfirm')}
+      isDestructive
+      isConfirmDisabled={typedName === '' || normalizeName(typedName) !== normalizeName(team.name)}
+      onConfirm={() => startDeletion.run({ target: 'team', teamId: team.id, teamName: team.name })}
+      onCancel={onClose}
+    >
+      <FieldFrame
+        label={label}
+        helperText={getText('teamSettings.deleteNameHelper', { team: team.name })}
+      >
+        <OutlinedInput
+          aria-label={label}
+          value={typedName}
+          onChangeText={setTypedName}
+          autoCorrect={false}
+        />
+      </FieldFrame>
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,60 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { findMember, playerFormSchema, type Member } from '@varsity99/core';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { MemberAvatar } from '../../components/base/MemberAvatar';
+import { EmptyCard } from '../../components/feedback/EmptyCard';
+import { PlayerDetailFields } from '../../components/forms/PlayerDetailFields';
+import { Card } from '../../components/layout/Card';
+import { ListRow } from '../../components/layout/ListRow';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { EditFormScreen } from '../../components/settings/EditFormScreen';
+import type { ScreenProps } from '../../navigation/routes';
+import { useCurrentTeam } from '../../stores/team/currentTeam';
+import { useCallable } from '../../stores/useCallable';
+import { getText } from '../../translations';
+import { formatPlayerDetails } from '../../translations/formats';
+
+function PlayerForm({ teamId, player }: { teamId: string; player: Member }): ReactElement {
+  const { membershipId, displayName, jerseyNumber, gradYear } = player;
+  const updateMember = useCallable('updateMember');
+  const { control, handleSubmit, formState } = useForm({
+    resolver: valibotResolver(playerFormSchema),
+    defaultValues: {
+      displayName,
+      jerseyNumber: jerseyNumber ?? '',
+      gradYear: gradYear?.toString() ?? '',
+    },
+  });
+  return (
+    <EditFormScreen
+      handleSubmit={handleSubmit}
+      hasChanges={formState.isDirty}
+      saveValues={(details) => updateMember({ teamId, membershipId, ...details })}
+      successMessage={getText('editPlayer.saved')}
+    >
+      <Card>
+        <ListRow
+          title={displayName}
+          subtitle={formatPlayerDetails(player)}
+          leading={<MemberAvatar member={player} size={56} />}
+        />
+      </Card>
+      <Card>
+        <PlayerDetailFields control={control} />
+      </Card>
+    </EditFormScreen>
+  );
+}
+
+export function EditPlayerScreen({ route }: ScreenProps<'EditPlayer'>): ReactElement {
+  const { team } = useCurrentTeam();
+  const player = findMember(team, route.params.membershipId);
+  if (player) return <PlayerForm teamId={team.id} player={player} />;
+  return (
+    <ScrollScreen>
+      <EmptyCard icon="account-off-outline" title={getText('errors.memberNotFound')} />
+    </ScrollScreen>
+  );
+}

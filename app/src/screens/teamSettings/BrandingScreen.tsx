@@ -1,0 +1,83 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import {
+  brandingFormSchema,
+  DARK_TEXT_COLOR,
+  getContrastTextColor,
+  hexColorSchema,
+  type LogoSettings,
+} from '@varsity99/core';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import * as v from 'valibot';
+
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Card } from '../../components/layout/Card';
+import { EditFormScreen } from '../../components/settings/EditFormScreen';
+import { TeamBanner } from '../../components/settings/TeamBanner';
+import { useSaveBranding } from '../../stores/program/useSaveBranding';
+import { useCurrentTeam } from '../../stores/team/currentTeam';
+import { getText } from '../../translations';
+import { ColorField } from './ColorField';
+import { LogoCard } from './LogoCard';
+
+function parseColor(typedValue: string | undefined, savedColor: string): string {
+  return v.parse(v.fallback(hexColorSchema, savedColor), typedValue);
+}
+
+export function BrandingScreen(): ReactElement {
+  const { team, logoUrl: savedLogoUrl } = useCurrentTeam();
+  const saveBranding = useSaveBranding();
+  const [changedLogo, setChangedLogo] = useState<LogoSettings | null>(null);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: valibotResolver(brandingFormSchema),
+    mode: 'onTouched',
+    defaultValues: {
+      name: team.name,
+      sport: team.sport,
+      primaryColor: team.primaryColor,
+      secondaryColor: team.secondaryColor,
+    },
+  });
+  const draft = useWatch({ control });
+  const logoUrl = changedLogo ? changedLogo.logoUrl : savedLogoUrl;
+  const primaryColor = parseColor(draft.primaryColor, team.primaryColor);
+  const secondaryColor = parseColor(draft.secondaryColor, team.secondaryColor);
+  const hasDarkText = getContrastTextColor(primaryColor) === DARK_TEXT_COLOR;
+
+  return (
+    <EditFormScreen
+      handleSubmit={handleSubmit}
+      hasChanges={formState.isDirty || changedLogo !== null}
+      saveValues={(branding) => saveBranding(branding, changedLogo)}
+      successMessage={getText('branding.saved')}
+    >
+      <TeamBanner
+        teamName={draft.name || team.name}
+        subtitle={draft.sport || team.sport}
+        logoUrl={logoUrl}
+        teamColors={{ primaryColor, secondaryColor }}
+      />
+      <LogoCard hasLogo={logoUrl !== null} onChange={(url) => setChangedLogo({ logoUrl: url })} />
+      <Card title={getText('branding.colorsSection')}>
+        <ColorField
+          control={control}
+          name="primaryColor"
+          previewColor={primaryColor}
+          helperText={hasDarkText ? getText('branding.darkTextNote') : undefined}
+        />
+        <ColorField control={control} name="secondaryColor" previewColor={secondaryColor} />
+      </Card>
+      <Card title={getText('createTeam.teamSection')}>
+        {(['name', 'sport'] as const).map((fieldName) => (
+          <FormTextField
+            key={fieldName}
+            control={control}
+            name={fieldName}
+            label={getText(`createTeam.${fieldName}`)}
+            autoCapitalize="words"
+          />
+        ))}
+      </Card>
+    </EditFormScreen>
+  );
+}

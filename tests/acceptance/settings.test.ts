@@ -1,0 +1,65 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { getRootPath } from '@varsity99/core';
+import { Linking } from 'react-native';
+
+import { DEMO_LINKS } from '../../dev/demoLinks';
+import { addMember, createTestTeam, readMember } from '../support/teamFixtures';
+import { fillField, tapControl } from './support/gestures';
+import { expectText, launchIntoSettings } from './support/menus';
+import { backend } from './support/phone';
+
+let team;
+let player;
+
+beforeEach(async () => {
+  team = await createTestTeam(backend, { tier: 'awards' });
+  player = await addMember(backend, team, 'player');
+});
+
+test('a player joins a second team, skips its tutorial and switches back', async () => {
+  const { playerCode } = await createTestTeam(backend, { name: 'Eagles Track' });
+  await launchIntoSettings(player, 'Join or create another team', /Join with a code/);
+  await fillField('Team code', playerCode);
+  await fillField('Your name', 'Jordan Lee');
+  await tapControl('Join team');
+  await tapControl('Skip');
+  await expectText('Eagles Track');
+
+  for (const name of ['Settings', 'Switch team', 'Eagles Football, Player']) await tapControl(name);
+  await screen.findByTestId('tab-Me');
+  await expectText('Eagles Football');
+  await waitFor(async () => {
+    const user = await backend.readRecord(getRootPath('users'), player.userId);
+    expect(user.lastTeamId).toBe(team.teamId);
+  });
+});
+
+test('a player who leaves gets no loss dialog', async () => {
+  await launchIntoSettings(player, 'Leave team', 'Leave');
+
+  await expectText('Join with a code');
+  expect(screen.queryByText(/no longer on/)).toBeNull();
+  expect((await readMember(backend, team, player)).removalReason).toBe('left');
+});
+
+test('a replayed tutorial has no leaderboard card on the Awards tier, and ends in Settings', async () => {
+  await launchIntoSettings(player, 'Replay tutorial');
+  for (const title of ['Build your OVR', 'Four ways to earn', 'Good work gets seen']) {
+    await expectText(title);
+    await tapControl('Next');
+  }
+  expect(await screen.findByLabelText('Card 4 of 4')).toBeOnTheScreen();
+  await expectText('Unlock badges');
+  await tapControl('Get started');
+
+  await expectText('Replay tutorial');
+});
+
+test('without a team, Settings opens the configured links and signs out', async () => {
+  const account = await backend.createAccount();
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await launchIntoSettings(account, 'Contact support', 'Privacy policy', 'Sign out');
+
+  expect(openUrl.mock.calls).toEqual([[DEMO_LINKS.supportUrl], [DEMO_LINKS.privacyUrl]]);
+  await expectText('Welcome back');
+});
