@@ -31,7 +31,9 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactE
               key={category}
               role="radio"
               aria-checked={isSelected}
-              onPress={() => onChange(category)}
+              onPress={() => {
+                if (!isSelected) onChange(category);
+              }}
               style={[
                 styles.option,
                 { backgroundColor: isSelected ? tint.text : tint.fill, borderColor: tint.border },

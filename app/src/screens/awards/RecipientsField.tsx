@@ -1,4 +1,4 @@
-import type { Member } from '@varsity99/core';
+import { listMembershipIds, type Member } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 
 import { AppButton } from '../../components/base/AppButton';
@@ -54,7 +54,7 @@ export function RecipientsField({
         <PlayerPickerDialog
           title={getText('award.choosePlayers')}
           players={players}
-          selectedIds={recipients.map((player) => player.membershipId)}
+          selectedIds={listMembershipIds(recipients)}
           onChange={onChange}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -1,117 +1,87 @@
-import {
-  getCurrentStreak,
-  hasCompetitionFeatures,
-  isCoachRole,
-  isStaffRole,
-  searchPlayers,
-} from '@varsity99/core';
-import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { filterPlayersByIds, type RatedPlayer } from '@varsity99/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../../../theme';
-import { AppButton } from '../../components/base/AppButton';
-import { SquareIconButton } from '../../components/base/SquareIconButton';
+import { spacing } from '../../../theme';
 import { PendingClaimsBanner } from '../../components/claims/PendingClaimsBanner';
-import { EmptyCard } from '../../components/feedback/EmptyCard';
 import { QueryFallback } from '../../components/feedback/QueryFallback';
-import { SearchField } from '../../components/forms/SearchField';
-import { CardList } from '../../components/layout/CardList';
-import { Fill, Row } from '../../components/layout/Row';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { NoMatchesCard } from '../../components/player/NoMatchesCard';
-import { JoinCodePanel } from '../../components/team/JoinCodePanel';
-import { RosterItem } from '../../listitems/RosterItem';
+import { BulkAwardBar } from '../../components/roster/BulkAwardBar';
+import { EmptyRoster } from '../../components/roster/EmptyRoster';
+import { FailedAwardsBar } from '../../components/roster/FailedAwardsBar';
+import { QuickAwardBar } from '../../components/roster/QuickAwardBar';
+import { RosterFilterBar } from '../../components/roster/RosterFilterBar';
+import { RosterList } from '../../components/roster/RosterList';
+import { RosterSearchBar } from '../../components/roster/RosterSearchBar';
 import { useRootNavigation } from '../../navigation/routes';
-import { useCurrentTeam, useSeasonNow } from '../../stores/team/currentTeam';
+import { isFailedAward } from '../../stores/awards/quickAward';
+import { useQuickAwards, type QuickAwarding } from '../../stores/awards/useQuickAwards';
+import { useRosterFilter } from '../../stores/awards/useRosterFilter';
+import { useRosterMode } from '../../stores/awards/useRosterMode';
+import { useRosterPermissions } from '../../stores/awards/useRosterPermissions';
 import { useRatedPlayers } from '../../stores/team/useRatedPlayers';
+import { useShowToast } from '../../stores/toastStore';
 import { getText } from '../../translations';
 
-export function RosterScreen(): ReactElement {
-  const navigation = useRootNavigation();
-  const { team, season, viewer } = useCurrentTeam();
-  const players = useRatedPlayers();
-  const now = useSeasonNow();
-  const [searchText, setSearchText] = useState('');
-  const canAward = isStaffRole(viewer.role) && season.status === 'active';
-  const canAddPlayers = isCoachRole(viewer.role) && season.status === 'active';
+interface RosterContentProps {
+  players: RatedPlayer[];
+  awarding: QuickAwarding;
+}
 
-  const openProfile = useCallback(
-    (membershipId: string) => navigation.navigate('PlayerProfile', { membershipId }),
-    [navigation],
-  );
-  const openAwardForm = useCallback(
-    (membershipId: string) => navigation.navigate('AwardPoints', { membershipIds: [membershipId] }),
-    [navigation],
-  );
-
-  if (!players.data) {
-    return (
-      <ScrollScreen>
-        <QueryFallback result={players} />
-      </ScrollScreen>
-    );
-  }
-  if (players.data.length === 0) {
-    return (
-      <ScrollScreen>
-        <PendingClaimsBanner />
-        <EmptyCard
-          icon="account-group-outline"
-          title={getText('roster.emptyTitle')}
-          message={canAward ? getText('roster.emptyBody') : undefined}
-        >
-          {canAward && <JoinCodePanel codeType="player" />}
-          {canAddPlayers && (
-            <AppButton
-              variant="secondary"
-              icon="account-plus-outline"
-              label={getText('roster.addPlayers')}
-              onPress={() => navigation.navigate('ImportPlayers')}
-            />
-          )}
-        </EmptyCard>
-      </ScrollScreen>
-    );
-  }
+function RosterContent({ players, awarding }: RosterContentProps): ReactElement {
+  const { canAward } = useRosterPermissions();
+  const mode = useRosterMode(awarding.quickAwards.at(-1)?.tappedAt);
+  const filter = useRosterFilter(players, mode.preset !== undefined || mode.selectedIds !== null);
   return (
     <>
-      <Row style={styles.toolbar}>
-        <Fill>
-          <SearchField
-            label={getText('common.searchPlayers')}
-            value={searchText}
-            onChange={setSearchText}
-          />
-        </Fill>
-        {canAddPlayers && (
-          <SquareIconButton
-            icon="account-plus-outline"
-            label={getText('roster.addPlayers')}
-            backgroundColor={colors.divider}
-            onPress={() => navigation.navigate('ImportPlayers')}
-          />
-        )}
-      </Row>
-      <CardList
-        data={searchPlayers(players.data, searchText)}
-        keyExtractor={(player) => player.membershipId}
-        ListHeaderComponent={PendingClaimsBanner}
-        ListEmptyComponent={NoMatchesCard}
-        renderItem={({ item: player }) => (
-          <RosterItem
-            membershipId={player.membershipId}
-            displayName={player.displayName}
-            jerseyNumber={player.jerseyNumber}
-            gradYear={player.gradYear}
-            ovr={player.stats.ovr}
-            streak={hasCompetitionFeatures(team.tier) ? getCurrentStreak(player.stats, now) : null}
-            onOpen={openProfile}
-            onAward={canAward ? openAwardForm : null}
-          />
-        )}
-      />
+      <View style={styles.toolbar}>
+        <RosterSearchBar filter={filter} mode={mode} />
+        <RosterFilterBar filter={filter} />
+      </View>
+      {canAward && <QuickAwardBar mode={mode} />}
+      {mode.selectedIds && (
+        <BulkAwardBar
+          recipients={filterPlayersByIds(players, mode.selectedIds)}
+          visiblePlayers={filter.visiblePlayers}
+          mode={mode}
+        />
+      )}
+      <RosterList filter={filter} mode={mode} awarding={awarding} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ toolbar: { padding: spacing.md, paddingBottom: 0 } });
+export function RosterScreen(): ReactElement {
+  const navigation = useRootNavigation();
+  const showToast = useShowToast();
+  const players = useRatedPlayers();
+  const awarding = useQuickAwards(() => {
+    if (!navigation.isFocused()) showToast({ message: getText('quickAward.failedToast') });
+  });
+  const failedAwards = awarding.quickAwards.filter(isFailedAward);
+
+  return (
+    <>
+      {players.data?.length ? (
+        <RosterContent players={players.data} awarding={awarding} />
+      ) : (
+        <ScrollScreen>
+          {players.data && <PendingClaimsBanner />}
+          {players.data ? <EmptyRoster /> : <QueryFallback result={players} />}
+        </ScrollScreen>
+      )}
+      {failedAwards.length > 0 && (
+        <FailedAwardsBar failedAwards={failedAwards} actions={awarding.actions} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+});

@@ -1,4 +1,4 @@
-import { findMember, type Award } from '@varsity99/core';
+import { findMember } from '@varsity99/core';
 
 import { playSuccessHaptic } from '../../services/haptics';
 import { getText } from '../../translations';
@@ -7,12 +7,7 @@ import { useCurrentTeam } from '../team/currentTeam';
 import { useShowToast } from '../toastStore';
 import { attemptRequest, createErrorToast } from '../useAction';
 import { useRevokeAwards } from './useRevokeAwards';
-
-export interface SavedBatch extends Pick<Award, 'category' | 'points' | 'playerMembershipId'> {
-  awardIds: string[];
-  /** True when an earlier attempt was saved, and the form has been edited between attempts. */
-  isEarlierVersion?: boolean;
-}
+import type { SavedBatch } from './useSaveAward';
 
 /** Returns a function that confirms a saved batch with a haptic and a toast that offers Undo. */
 export function useAwardConfirmation(): (batch: SavedBatch) => void {

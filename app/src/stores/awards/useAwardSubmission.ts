@@ -1,56 +1,28 @@
-import type { AwardContent } from '@varsity99/core';
-import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
-import { saveAwardBatch } from '../../data/awards';
-import { useServices } from '../storesContext';
-import { useCurrentTeam } from '../team/currentTeam';
+import { useShowToast } from '../toastStore';
 import { useAwardConfirmation } from './useAwardConfirmation';
+import { useAwardLimit } from './useAwardLimit';
+import { createAwardAttempts, useSaveAward, type AwardValues } from './useSaveAward';
 
-/** What all attempts to give one award share. At most one of them is saved. */
-export interface AwardAttempts {
-  awardIds: string[];
-  /** The JSON of each distinct set of values that was submitted. */
-  submittedVersions: Set<string>;
-}
-
-export function createAwardAttempts(): AwardAttempts {
-  return { awardIds: [], submittedVersions: new Set() };
-}
-
-export interface AwardValues extends AwardContent {
-  membershipIds: readonly string[];
-}
-
-/** Returns a function that saves an award and confirms it. Pass the same `attempts` to retry. */
-export function useAwardSubmission(): (
-  attempts: AwardAttempts,
-  values: AwardValues,
-) => Promise<void> {
-  const { db } = useServices().firebase;
-  const { seasonKey, viewer } = useCurrentTeam();
+/**
+ * Returns a function that saves an award, confirms it with a toast and calls `onSaved`. The calling
+ * component gives one award while it is mounted: every further call is a retry.
+ */
+export function useAwardSubmission(onSaved: () => void): (values: AwardValues) => Promise<void> {
+  const [attempts] = useState(createAwardAttempts);
+  const getLimitText = useAwardLimit();
+  const saveAward = useSaveAward();
   const confirmAward = useAwardConfirmation();
+  const showToast = useShowToast();
 
-  return async ({ awardIds, submittedVersions }, values) => {
-    const { membershipIds, category, points, note, isPublic } = values;
-    const recipients = membershipIds.map((membershipId, index) => {
-      awardIds[index] ??= randomUUID();
-      return { awardId: awardIds[index], membershipId };
-    });
-    const [firstRecipient] = recipients;
-    if (!firstRecipient) throw new Error('membershipIds is empty');
-    submittedVersions.add(JSON.stringify(values));
-
-    const earlierAward = await saveAwardBatch(db, {
-      ...seasonKey,
-      batchId: firstRecipient.awardId,
-      giverMembershipId: viewer.membershipId,
-      content: { category, points, note, isPublic },
-      recipients,
-    });
-    confirmAward({
-      ...(earlierAward ?? { category, points, playerMembershipId: firstRecipient.membershipId }),
-      awardIds: awardIds.slice(0, earlierAward?.batchSize ?? recipients.length),
-      isEarlierVersion: earlierAward !== null && submittedVersions.size > 1,
-    });
+  return async (values) => {
+    const limitText = getLimitText(values.membershipIds);
+    if (limitText) {
+      showToast({ message: limitText });
+      return;
+    }
+    confirmAward(await saveAward(attempts, values));
+    onSaved();
   };
 }

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { colors, spacing } from '../../../theme';
+import { getText } from '../../translations';
+import { AppIcon } from '../base/AppIcon';
+import { AppText } from '../base/AppText';
+import { Row } from '../layout/Row';
+
+export function formatVisibility(isPublic: boolean): string {
+  return getText(isPublic ? 'award.publicCaption' : 'award.privateCaption');
+}
+
+/** Says who will see an award, beside the button that gives it. */
+export function VisibilityCaption({ isPublic }: { isPublic: boolean }): ReactElement {
+  return (
+    <Row gap={spacing.xs} aria-live="polite" style={styles.caption}>
+      <AppIcon
+        name={isPublic ? 'bullhorn-outline' : 'lock'}
+        size={14}
+        color={colors.secondaryText}
+      />
+      <AppText variant="helper" color={colors.secondaryText}>
+        {formatVisibility(isPublic)}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ caption: { justifyContent: 'center' } });

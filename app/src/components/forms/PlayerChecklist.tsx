@@ -1,0 +1,61 @@
+import { listMembershipIds, searchPlayers, type Member } from '@varsity99/core';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getText } from '../../translations';
+import { formatPlayerDetails } from '../../translations/formats';
+import { MemberAvatar } from '../base/MemberAvatar';
+import { NoMatchesCard } from '../player/NoMatchesCard';
+import { CheckboxRow } from './CheckboxRow';
+import { SearchField } from './SearchField';
+import { SelectionBar } from './SelectionBar';
+
+export interface PlayerChecklistProps {
+  players: readonly Member[];
+  selectedIds: readonly string[];
+  onChange: (membershipIds: string[]) => void;
+}
+
+export function PlayerChecklist({
+  players,
+  selectedIds,
+  onChange,
+}: PlayerChecklistProps): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const visiblePlayers = searchPlayers(players, searchText);
+  const visibleIds = listMembershipIds(visiblePlayers);
+
+  return (
+    <>
+      <SearchField
+        label={getText('common.searchPlayers')}
+        value={searchText}
+        onChange={setSearchText}
+      />
+      <SelectionBar
+        selectedCount={selectedIds.length}
+        onSelectAll={() => onChange([...new Set([...selectedIds, ...visibleIds])])}
+        onClear={() => onChange([])}
+      />
+      {visiblePlayers.length === 0 && <NoMatchesCard />}
+      <View>
+        {visiblePlayers.map((player) => (
+          <CheckboxRow
+            key={player.membershipId}
+            label={player.displayName}
+            helperText={formatPlayerDetails(player)}
+            leading={<MemberAvatar member={player} size={32} />}
+            isChecked={selectedIds.includes(player.membershipId)}
+            onChange={(isChecked) =>
+              onChange(
+                isChecked
+                  ? [...selectedIds, player.membershipId]
+                  : selectedIds.filter((id) => id !== player.membershipId),
+              )
+            }
+          />
+        ))}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  filterPlayersByIds,
+  getPresetContent,
+  listMembershipIds,
+  type Member,
+} from '@varsity99/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '../../../theme';
+import { useRootNavigation } from '../../navigation/routes';
+import { useAwardSubmission } from '../../stores/awards/useAwardSubmission';
+import type { RosterMode } from '../../stores/awards/useRosterMode';
+import { useAction } from '../../stores/useAction';
+import { getText } from '../../translations';
+import { AwardSubmitButton } from '../awards/AwardSubmitButton';
+import { formatPreset } from '../awards/PresetChips';
+import { AppButton } from '../base/AppButton';
+import { AppText } from '../base/AppText';
+import { SelectionBar } from '../forms/SelectionBar';
+
+interface BulkAwardBarProps {
+  recipients: readonly Member[];
+  visiblePlayers: readonly Member[];
+  mode: RosterMode;
+}
+
+/** Awards the chosen preset to the selection as one batch, or opens the full form for it. */
+export function BulkAwardBar({
+  recipients,
+  visiblePlayers,
+  mode,
+}: BulkAwardBarProps): ReactElement {
+  const navigation = useRootNavigation();
+  const { preset } = mode;
+  const membershipIds = listMembershipIds(recipients);
+  const count = membershipIds.length;
+  const hiddenCount = count - filterPlayersByIds(visiblePlayers, membershipIds).length;
+
+  const submitAward = useAwardSubmission(mode.resetMode);
+  const submit = useAction(async () => {
+    if (preset) await submitAward({ ...getPresetContent(preset), membershipIds });
+  });
+
+  return (
+    <View style={styles.bar}>
+      <SelectionBar
+        selectedCount={count}
+        onSelectAll={() =>
+          mode.setSelectedIds([
+            ...new Set([...membershipIds, ...listMembershipIds(visiblePlayers)]),
+          ])
+        }
+        onClear={() => mode.setSelectedIds([])}
+      />
+      {hiddenCount > 0 && (
+        <AppText variant="helper" isCentered>
+          {getText('roster.hiddenSelection', { count: hiddenCount })}
+        </AppText>
+      )}
+      {preset ? (
+        <AwardSubmitButton
+          recipientIds={membershipIds}
+          icon={preset.isPublic ? undefined : 'lock'}
+          label={getText('roster.awardSelection', { preset: formatPreset(preset), count })}
+          isDisabled={count === 0}
+          isLoading={submit.isPending}
+          onPress={submit.run}
+        />
+      ) : (
+        <AppButton
+          variant="secondary"
+          icon="tune-variant"
+          label={getText('roster.customAward')}
+          isDisabled={count === 0}
+          onPress={() => navigation.navigate('AwardPoints', { membershipIds })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.surface,
+    borderBottomColor: colors.border,
+    borderBottomWidth: 1,
+  },
+});
