@@ -2,20 +2,27 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getSeasonPath } from '@varsity99/core';
 
 import { addMember, addUnclaimedPlayers, createTestTeam } from '../support/teamFixtures';
-import { fillField, openTab, tapControl } from './support/gestures';
-import { backend, launchApp } from './support/phone';
+import { listAwards, openRoster, writeStats } from './support/awarding';
+import { fillField, openTab, setSwitch, tapControl } from './support/gestures';
+import { backend } from './support/phone';
 
 let team;
+let player;
 
 beforeEach(async () => {
   team = await createTestTeam(backend);
-  await addMember(backend, team, 'player', { displayName: 'Jordan Lee' });
+  player = await addMember(backend, team, 'player', { displayName: 'Jordan Lee' });
 });
 
 async function openAwardForm(account) {
-  await launchApp({ account });
-  await openTab('Roster');
+  await openRoster(account);
   await tapControl('Award Jordan Lee');
+}
+
+async function submitForm() {
+  await tapControl(/^Award \d+ points$/);
+  await screen.findByText(/^\+\d+ \w+ to Jordan Lee$/);
+  return listAwards(team);
 }
 
 test('acceptance 3: 10 Performance points give Performance 9, OVR 2 and a feed post', async () => {
@@ -60,4 +67,52 @@ test('one award to 150 players lands whole', async () => {
     },
     { timeout: 90_000, interval: 1000 },
   );
+});
+
+test('a preset fills the form in one tap, replacing an earlier preset', async () => {
+  await openAwardForm(team.head);
+  await tapControl('+2 Morning lift', 'radio');
+  await tapControl('+5 Strong test or project', 'radio');
+
+  expect(await submitForm()).toMatchObject([
+    { category: 'classroom', points: 5, note: 'Strong test or project', isPublic: false },
+  ]);
+});
+
+test('a public preset neither replaces nor publishes a note that was typed in private', async () => {
+  await openAwardForm(team.head);
+  await tapControl('Classroom', 'radio');
+  await fillField('Note (optional)', 'Raised a D to a B');
+  await tapControl('+4 Led by example', 'radio');
+
+  expect(await submitForm()).toMatchObject([
+    { category: 'citizen', note: 'Raised a D to a B', isPublic: false },
+  ]);
+});
+
+test('an award that was set to private stays so through presets and categories', async () => {
+  await openAwardForm(team.head);
+  await setSwitch('Post to the team feed', false);
+  await tapControl('Program', 'radio');
+  await tapControl('+2 Morning lift', 'radio');
+
+  expect(await submitForm()).toMatchObject([{ note: 'Morning lift', isPublic: false }]);
+});
+
+test('a note may have 200 characters but not 201', async () => {
+  await openAwardForm(team.head);
+  await fillField('Note (optional)', 'x'.repeat(201));
+  await tapControl('Award 5 points');
+  expect(await screen.findByText('Use at most 200 characters')).toBeVisible();
+
+  await fillField('Note (optional)', 'x'.repeat(200));
+  expect(await submitForm()).toMatchObject([{ note: 'x'.repeat(200) }]);
+});
+
+test('the form refuses a player’s 5,001st award', async () => {
+  await writeStats(team, player, { awardCount: 5000 });
+  await openAwardForm(team.head);
+
+  expect(await screen.findByText(/^Jordan Lee has reached this season’s limit/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Award 5 points' })).toBeDisabled();
 });

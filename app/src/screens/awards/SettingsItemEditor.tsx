@@ -77,8 +77,7 @@ export function SettingsItemEditor<T extends SettingsItem>({
             {!isNew && (
               <AppButton
                 variant="destructive"
-                label={getText('common.delete')}
-                accessibilityLabel={getText(`${listId}.delete`)}
+                label={getText(`${listId}.delete`)}
                 isDisabled={saving.isPending}
                 isLoading={deletion.isPending}
                 onPress={() => setIsConfirmingDeletion(true)}

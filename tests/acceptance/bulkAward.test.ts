@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+
+import { addUnclaimedPlayers, createTestTeam, markRemoved } from '../support/teamFixtures';
+import {
+  createGroup,
+  listRecipientIds,
+  listSortedIds,
+  openRoster,
+  writeSettingsList,
+  writeStats,
+} from './support/awarding';
+import { fillField, tapControl } from './support/gestures';
+import { backend } from './support/phone';
+
+let team;
+let varsityPlayers;
+let services;
+
+beforeEach(async () => {
+  team = await createTestTeam(backend);
+  varsityPlayers = (await addUnclaimedPlayers(backend, team, 5)).slice(0, 3);
+  await writeSettingsList(team, 'groups', [createGroup('Varsity', varsityPlayers)]);
+  services = await openRoster(team.head);
+});
+
+test('a whole group takes four taps from Roster', async () => {
+  await tapControl('Varsity', 'radio');
+  await tapControl('Select');
+  await tapControl('+2 Morning lift', 'radio');
+  await tapControl('Award +2 Morning lift to 3 players');
+
+  await screen.findByText('+2 Performance to 3 players');
+  expect(await listRecipientIds(team)).toEqual(listSortedIds(varsityPlayers));
+});
+
+describe('with a group selected', () => {
+  beforeEach(async () => {
+    await tapControl('Varsity', 'radio');
+    await tapControl('Select');
+  });
+
+  test('unticked and removed players get no award', async () => {
+    await tapControl(/^Player 002/, 'checkbox');
+    await markRemoved(backend, team, varsityPlayers[2]);
+    await tapControl('+2 Morning lift', 'radio');
+    await tapControl('Award +2 Morning lift to 1 player');
+
+    await screen.findByText('+2 Performance to Player 001');
+    expect(await listRecipientIds(team)).toEqual([varsityPlayers[0].membershipId]);
+  });
+
+  test('a second selection is a second award', async () => {
+    await tapControl('+2 Morning lift', 'radio');
+    await tapControl(/^Award .* to 3 players$/);
+    await tapControl('Select');
+    await tapControl('+4 Led by example', 'radio');
+    await tapControl(/^Award .* to 3 players$/);
+
+    await screen.findByText('+4 Citizen to 3 players');
+    expect(await listRecipientIds(team)).toHaveLength(6);
+  });
+
+  test('Custom award opens the form with the selection', async () => {
+    await tapControl('Custom award');
+
+    expect(await screen.findByText('Player 001, Player 002, Player 003')).toBeVisible();
+  });
+
+  test('selected players whom a search hides are counted', async () => {
+    await fillField('Search players', '001');
+
+    expect(await screen.findByText('Includes 2 players not shown below')).toBeVisible();
+  });
+
+  test.each([
+    ['Connect to award points', () => services.connectivity.setOffline(true)],
+    [
+      'Player 002 has reached this season’s limit of 5000 awards.',
+      () => writeStats(team, varsityPlayers[1], { awardCount: 5000 }),
+    ],
+  ])('the award is disabled with "%s"', async (expectedText, applyCause) => {
+    await tapControl('+2 Morning lift', 'radio');
+    await applyCause();
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+    expect(screen.getByRole('button', { name: /to 3 players$/ })).toBeDisabled();
+  });
+});
