@@ -78,6 +78,8 @@ export const badgeTints: Record<BadgeCode, Tint> = {
   gold_card: tints.warning,
 };
 
+export const streakTint: Tint = { fill: '#FFEDD5', border: '#FED7AA', text: colors.streak };
+
 /** Gold, silver and bronze, for ranks 1 to 3. */
 export const medalTints: readonly Tint[] = [
   { fill: '#FEF3C7', border: '#F5C542', text: '#78350F' },

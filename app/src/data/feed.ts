@@ -1,13 +1,32 @@
 import {
+  filterPostByPlayer,
+  getReactionId,
   getSeasonPath,
+  getTeamPath,
   isStaffRole,
+  type AwardPost,
   type FeedPost,
   type Member,
+  type PostReport,
+  type Reaction,
   type SeasonKey,
 } from '@varsity99/core';
-import { limit, or, orderBy, query, where, type Query } from 'firebase/firestore';
+import {
+  deleteDoc,
+  limit,
+  or,
+  orderBy,
+  query,
+  serverTimestamp,
+  setDoc,
+  where,
+  type Firestore,
+  type Query,
+} from 'firebase/firestore';
 
-import { createCollectionQuery, type LiveQuery } from './liveQuery';
+import { getReference } from './collections';
+import { createCollectionQuery, createDocumentQuery, type LiveQuery } from './liveQuery';
+import { commitWrites, enforceTimeout } from './requests';
 
 function filterVisiblePosts(posts: Query<FeedPost>, viewer: Member): Query<FeedPost> {
   if (isStaffRole(viewer.role)) return posts;
@@ -31,4 +50,75 @@ export function queryFeed(
     (posts) =>
       query(filterVisiblePosts(posts, viewer), orderBy('createdAt', 'desc'), limit(postCount)),
   );
+}
+
+interface AwardHistoryFilter {
+  membershipId: string;
+  isPublicOnly: boolean;
+}
+
+/** Lists one player's award posts. A team post omits its other recipients, also in the cache. */
+export function queryAwardHistory(
+  seasonKey: SeasonKey,
+  { membershipId, isPublicOnly }: AwardHistoryFilter,
+  postCount: number,
+): LiveQuery<AwardPost[]> {
+  const postsQuery = createCollectionQuery(
+    getSeasonPath(seasonKey, 'feedPosts'),
+    `history:${membershipId}:${isPublicOnly ? 'public' : 'all'}:${postCount}`,
+    (posts) =>
+      query(
+        posts,
+        where('postType', '==', 'award'),
+        where('playerMembershipIds', 'array-contains', membershipId),
+        ...(isPublicOnly ? [where('isPublic', '==', true)] : []),
+        orderBy('createdAt', 'desc'),
+        limit(postCount),
+      ),
+  );
+  function selectPlayerAwards(posts: FeedPost[]): AwardPost[] {
+    return posts
+      .filter((post) => post.postType === 'award')
+      .map((post) => filterPostByPlayer(post, membershipId));
+  }
+  return {
+    key: postsQuery.key,
+    subscribe: (db, onData, onError) =>
+      postsQuery.subscribe(db, (posts) => onData(selectPlayerAwards(posts)), onError),
+  };
+}
+
+interface ReactionKey extends SeasonKey {
+  postId: string;
+  membershipId: string;
+}
+
+export function queryReaction(key: ReactionKey): LiveQuery<Reaction | null> {
+  return createDocumentQuery(
+    getSeasonPath(key, 'reactions'),
+    getReactionId(key.postId, key.membershipId),
+  );
+}
+
+/** Creates or deletes a reaction. The SDK sends overlapping calls in order, so the last one wins. */
+export function saveReaction(db: Firestore, key: ReactionKey, hasReacted: boolean): Promise<void> {
+  const { postId, membershipId } = key;
+  const reactionId = getReactionId(postId, membershipId);
+  const reference = getReference(db, getSeasonPath(key, 'reactions'), reactionId);
+  return enforceTimeout(
+    hasReacted
+      ? setDoc(reference, { awardId: postId, membershipId, createdAt: serverTimestamp() })
+      : deleteDoc(reference),
+  );
+}
+
+export function createPostReport(
+  db: Firestore,
+  teamId: string,
+  report: Omit<PostReport, 'createdAt'>,
+): Promise<void> {
+  const reference = getReference(db, getTeamPath(teamId, 'postReports'), report.id);
+  return commitWrites(db, async (transaction) => {
+    transaction.set(reference, { ...report, createdAt: serverTimestamp() });
+  });
 }

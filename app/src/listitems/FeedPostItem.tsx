@@ -1,62 +1,77 @@
-import { findMember, type FeedPost } from '@varsity99/core';
-import type { ReactElement } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
+import type { FeedPost } from '@varsity99/core';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { categoryTints, tints } from '../../theme';
+import { spacing } from '../../theme';
 import { AppText } from '../components/base/AppText';
-import { CategoryChip } from '../components/base/CategoryChip';
 import { IconCircle } from '../components/base/IconCircle';
 import { MemberAvatar } from '../components/base/MemberAvatar';
-import { TintedChip } from '../components/base/TintedChip';
+import { BadgeBanner } from '../components/feed/BadgeBanner';
+import { ClapButton } from '../components/feed/ClapButton';
+import { PointsValue } from '../components/feed/PointsValue';
+import { formatPostByline, listPostPlayers } from '../components/feed/postTexts';
+import { PostToolbar } from '../components/feed/PostToolbar';
+import { RecipientList } from '../components/feed/RecipientList';
 import { Card } from '../components/layout/Card';
 import { ListRow } from '../components/layout/ListRow';
-import { Row } from '../components/layout/Row';
+import { useRootNavigation } from '../navigation/routes';
 import { useNow } from '../stores/deviceStore';
+import type { ReactionStore } from '../stores/feed/useReaction';
 import { useCurrentTeam } from '../stores/team/currentTeam';
 import { getText } from '../translations';
-import { formatElapsedTime } from '../translations/formats';
 
-export function FeedPostItem({ post }: { post: FeedPost }): ReactElement {
+interface FeedPostItemProps {
+  post: FeedPost;
+  reactionStore: ReactionStore;
+  onOpenMenu: (post: FeedPost) => void;
+}
+
+export const FeedPostItem = memo(function FeedPostItem({
+  post,
+  reactionStore,
+  onOpenMenu,
+}: FeedPostItemProps): ReactElement {
+  const navigation = useRootNavigation();
   const { team } = useCurrentTeam();
-  const elapsedTime = formatElapsedTime(post.createdAt, useNow());
-  const players = post.playerMembershipIds.flatMap((id) => findMember(team, id) ?? []);
+  const now = useNow();
+  const [isExpanded, setIsExpanded] = useRecyclingState(false, [post.id]);
+  const players = listPostPlayers(team, post);
   const player = players.length === 1 ? players[0] : undefined;
-  const title = player?.displayName ?? getText('common.playerCount', { count: players.length });
-  const leading = player ? <MemberAvatar member={player} /> : <IconCircle icon="account-group" />;
 
-  if (post.postType === 'badge') {
-    return (
-      <Card>
-        <ListRow title={title} subtitle={elapsedTime} leading={leading} />
-        <AppText variant="bodyBold">
-          {getText('feed.badgeUnlocked', { badge: getText(`badgeNames.${post.badgeCode}`) })}
-        </AppText>
-      </Card>
-    );
+  function openProfile(membershipId: string): void {
+    navigation.navigate('PlayerProfile', { membershipId });
+  }
+  function toggleRecipients(): void {
+    setIsExpanded(!isExpanded);
   }
 
-  const giver = findMember(team, post.giverMembershipId);
-  const giverText = giver
-    ? `${giver.displayName} · ${getText(`roles.${giver.role}`)}`
-    : getText('common.formerStaff');
   return (
-    <Card>
+    <Card style={styles.card}>
       <ListRow
-        title={title}
-        subtitle={`${giverText} · ${elapsedTime}`}
-        leading={leading}
-        trailing={
-          <AppText variant="title" color={categoryTints[post.category].text}>
-            +{post.points}
-          </AppText>
-        }
+        title={player?.displayName ?? getText('common.playerCount', { count: players.length })}
+        subtitle={formatPostByline(team, post, now)}
+        leading={player ? <MemberAvatar member={player} /> : <IconCircle icon="account-group" />}
+        trailing={post.postType === 'award' ? <PointsValue award={post} /> : undefined}
+        onPress={player ? () => openProfile(player.membershipId) : toggleRecipients}
       />
-      {post.note !== null && <AppText>{post.note}</AppText>}
-      <Row isWrapping>
-        <CategoryChip category={post.category} />
-        {!post.isPublic && (
-          <TintedChip icon="lock" label={getText('feed.private')} tint={tints.neutral} />
-        )}
-      </Row>
+      {post.postType === 'badge' && <BadgeBanner badgeCode={post.badgeCode} />}
+      {post.postType === 'award' && post.note !== null && <AppText>{post.note}</AppText>}
+      {players.length > 1 && (
+        <RecipientList
+          players={players}
+          isExpanded={isExpanded}
+          onToggle={toggleRecipients}
+          onOpenProfile={openProfile}
+        />
+      )}
+      <PostToolbar post={post} onOpenMenu={onOpenMenu}>
+        <ClapButton post={post} reactionStore={reactionStore} />
+      </PostToolbar>
     </Card>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.sm },
+});

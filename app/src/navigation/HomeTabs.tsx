@@ -1,13 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { isCoachRole, isStaffRole } from '@varsity99/core';
+import { hasCompetitionFeatures, isCoachRole, isStaffRole } from '@varsity99/core';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, typography } from '../../theme';
 import { AppIcon, type IconName } from '../components/base/AppIcon';
 import { ClosedSeasonBanner } from '../components/seasons/ClosedSeasonBanner';
+import { BadgeCelebrationDialog } from '../modals/BadgeCelebrationDialog';
 import { FeedScreen } from '../screens/home/FeedScreen';
 import { InsightsScreen } from '../screens/home/InsightsScreen';
+import { LeaderboardsScreen } from '../screens/home/LeaderboardsScreen';
 import { MeScreen } from '../screens/home/MeScreen';
 import { RosterScreen } from '../screens/home/RosterScreen';
 import { useCurrentTeam } from '../stores/team/currentTeam';
@@ -27,7 +29,7 @@ const TAB_ICONS: Record<keyof HomeTabParams, { active: IconName; inactive: IconN
 };
 
 export function HomeTabs(): ReactElement {
-  const { viewer } = useCurrentTeam();
+  const { team, viewer } = useCurrentTeam();
   const { bottom } = useSafeAreaInsets();
   return (
     <>
@@ -52,10 +54,14 @@ export function HomeTabs(): ReactElement {
         })}
       >
         <Tabs.Screen name="Feed" component={FeedScreen} />
+        {hasCompetitionFeatures(team.tier) && (
+          <Tabs.Screen name="Leaderboards" component={LeaderboardsScreen} />
+        )}
         <Tabs.Screen name="Roster" component={RosterScreen} />
         {isCoachRole(viewer.role) && <Tabs.Screen name="Insights" component={InsightsScreen} />}
         {!isStaffRole(viewer.role) && <Tabs.Screen name="Me" component={MeScreen} />}
       </Tabs.Navigator>
+      {!isStaffRole(viewer.role) && <BadgeCelebrationDialog />}
     </>
   );
 }

@@ -1,1 +1,3 @@
-export {};
+export * from './groupLeaderboard';
+export * from './ovrTrend';
+export * from './posts';

@@ -1,7 +1,9 @@
 import {
+  BADGE_CODES,
   CATEGORIES,
   getContrastTextColor,
   getGradientShade,
+  type BadgeCode,
   type RatedPlayer,
 } from '@varsity99/core';
 import { LinearGradient } from 'expo-linear-gradient';
@@ -9,10 +11,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { cornerRadius, getTranslucentColor, goldCardColors, spacing } from '../../../theme';
+import {
+  colors,
+  cornerRadius,
+  getTranslucentColor,
+  goldCardColors,
+  pillRadius,
+  spacing,
+} from '../../../theme';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 import { formatPlayerDetails } from '../../translations/formats';
+import { BadgeEmblem } from '../badges/BadgeEmblem';
 import { AppText } from '../base/AppText';
 import { Fill, Row } from '../layout/Row';
 import { TeamLogo } from '../team/TeamLogo';
@@ -24,6 +34,19 @@ function CornerStripes({ color }: { color: string }): ReactElement {
       <Path d="M40 0h16l94 120v20z" fill={color} opacity={0.55} />
       <Path d="M22 0h6l122 155v8z" fill={color} opacity={0.3} />
     </Svg>
+  );
+}
+
+function EarnedBadges({ badgeCodes }: { badgeCodes: readonly BadgeCode[] }): ReactElement {
+  return (
+    <Row isWrapping gap={spacing.xs} style={styles.badges}>
+      {BADGE_CODES.filter((badgeCode) => badgeCodes.includes(badgeCode)).map((badgeCode) => (
+        <Row key={badgeCode} gap={spacing.xs} style={styles.badge}>
+          <BadgeEmblem badgeCode={badgeCode} size={20} />
+          <AppText variant="chip">{getText(`badgeNames.${badgeCode}`)}</AppText>
+        </Row>
+      ))}
+    </Row>
   );
 }
 
@@ -95,6 +118,7 @@ export function OvrCard({ player }: { player: RatedPlayer }): ReactElement {
           );
         })}
       </View>
+      {stats.badgeCodes.length > 0 && <EarnedBadges badgeCodes={stats.badgeCodes} />}
     </LinearGradient>
   );
 }
@@ -112,4 +136,12 @@ const styles = StyleSheet.create({
     borderRadius: cornerRadius,
   },
   rating: { flexGrow: 1, alignItems: 'center', padding: spacing.xs },
+  badges: { rowGap: spacing.xs },
+  badge: {
+    paddingLeft: 6,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.surface,
+    borderRadius: pillRadius,
+  },
 });

@@ -1,32 +1,70 @@
+import { hasCompetitionFeatures, type RatedPlayer } from '@varsity99/core';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../../theme';
+import { AwardHistoryItem } from '../../listitems/AwardHistoryItem';
+import { useAwardHistory } from '../../stores/profile/useAwardHistory';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { useRatedPlayers } from '../../stores/team/useRatedPlayers';
 import { getText } from '../../translations';
+import { BadgesCard } from '../badges/BadgesCard';
+import { AppText } from '../base/AppText';
+import { PostList } from '../feed/PostList';
 import { EmptyCard } from '../feedback/EmptyCard';
 import { QueryFallback } from '../feedback/QueryFallback';
 import { NextStepCard } from '../insights/NextStepCard';
 import { ShareableOvrCard } from '../insights/ShareableOvrCard';
 import { ScrollScreen } from '../layout/ScrollScreen';
 import { OvrCard } from './OvrCard';
+import { OvrTrendCard } from './OvrTrendCard';
+import { ProfileActions } from './ProfileActions';
+import { StreakCard } from './StreakCard';
+
+/** The cards above the history load separately. Anchoring a history row would scroll them away. */
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+function ProfileList({ player }: { player: RatedPlayer }): ReactElement {
+  const { team, viewer } = useCurrentTeam();
+  const history = useAwardHistory(player.membershipId);
+  const isOwnProfile = viewer.membershipId === player.membershipId;
+  return (
+    <PostList
+      testID="profile"
+      posts={history}
+      emptyCard={<EmptyCard icon="history" title={getText('profile.historyEmpty')} />}
+      renderPost={(post, openMenu) => <AwardHistoryItem post={post} onOpenMenu={openMenu} />}
+      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {isOwnProfile ? <ShareableOvrCard player={player} /> : <OvrCard player={player} />}
+          {isOwnProfile && <NextStepCard player={player} />}
+          <ProfileActions membershipId={player.membershipId} />
+          {hasCompetitionFeatures(team.tier) && <StreakCard stats={player.stats} />}
+          <OvrTrendCard membershipId={player.membershipId} />
+          <BadgesCard player={player} />
+          <AppText variant="sectionLabel" role="heading">
+            {getText(history.isPublicOnly ? 'profile.publicHistory' : 'profile.history')}
+          </AppText>
+        </View>
+      }
+    />
+  );
+}
 
 export function PlayerProfile({ membershipId }: { membershipId: string }): ReactElement {
-  const isOwnProfile = useCurrentTeam().viewer.membershipId === membershipId;
   const players = useRatedPlayers();
   const player = players.data?.find((candidate) => candidate.membershipId === membershipId);
+  if (player) return <ProfileList key={membershipId} player={player} />;
   return (
     <ScrollScreen>
-      {!players.data && <QueryFallback result={players} />}
-      {players.data && !player && (
+      {players.data ? (
         <EmptyCard icon="account-off-outline" title={getText('profile.notOnRoster')} />
-      )}
-      {player && !isOwnProfile && <OvrCard player={player} />}
-      {player && isOwnProfile && (
-        <>
-          <ShareableOvrCard player={player} />
-          <NextStepCard player={player} />
-        </>
+      ) : (
+        <QueryFallback result={players} />
       )}
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: spacing.md, paddingBottom: spacing.sm } });

@@ -1,28 +1,29 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { PostList } from '../../components/feed/PostList';
 import { EmptyCard } from '../../components/feedback/EmptyCard';
-import { QueryFallback } from '../../components/feedback/QueryFallback';
-import { CardList } from '../../components/layout/CardList';
 import { FeedPostItem } from '../../listitems/FeedPostItem';
 import { useFeed } from '../../stores/feed/useFeed';
+import { createReactionStore } from '../../stores/feed/useReaction';
+import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 
-export function FeedScreen(): ReactElement {
+function SeasonFeed(): ReactElement {
   const feed = useFeed();
+  const [reactionStore] = useState(createReactionStore);
   return (
-    <CardList
-      data={feed.data}
-      keyExtractor={(post) => post.id}
-      renderItem={({ item }) => <FeedPostItem post={item} />}
-      onEndReached={feed.loadMore}
-      ListEmptyComponent={
-        feed.data ? (
-          <EmptyCard icon="bullhorn-outline" title={getText('feed.empty')} />
-        ) : (
-          <QueryFallback result={feed} />
-        )
-      }
-      ListFooterComponent={feed.isLoadingMore ? <QueryFallback result={feed} /> : null}
+    <PostList
+      testID="feed"
+      posts={feed}
+      emptyCard={<EmptyCard icon="bullhorn-outline" title={getText('feed.empty')} />}
+      renderPost={(post, openMenu) => (
+        <FeedPostItem post={post} reactionStore={reactionStore} onOpenMenu={openMenu} />
+      )}
     />
   );
+}
+
+/** Each season gets its own list state, because a badge post has the same id in every season. */
+export function FeedScreen(): ReactElement {
+  return <SeasonFeed key={useCurrentTeam().season.id} />;
 }
