@@ -9,7 +9,7 @@ import { serverTimestamp, type Firestore, type Transaction } from 'firebase/fire
 
 import { getReference } from './collections';
 import { getErrorCode } from './errors';
-import { commitWrites, enforceTimeout } from './requests';
+import { runCommits } from './requests';
 
 export interface AwardBatch extends SeasonKey {
   /** The `awardId` of the first recipient. */
@@ -52,14 +52,14 @@ async function addAwardWrites(
  * returns that attempt's first award, and otherwise null.
  */
 export function saveAwardBatch(db: Firestore, batch: AwardBatch): Promise<Award | null> {
-  function attemptSave(): Promise<Award | null> {
-    return commitWrites(db, (transaction) => addAwardWrites(db, transaction, batch));
+  function addWrites(transaction: Transaction): Promise<Award | null> {
+    return addAwardWrites(db, transaction, batch);
   }
-  return enforceTimeout(
-    attemptSave().catch((error: unknown) => {
+  return runCommits<Award | null>(db, (commit) =>
+    commit(addWrites).catch((error: unknown) => {
       // A stalled attempt that lands between this one's read and commit makes the commit fail.
       const mayHaveConflicted = ['notAllowed', 'unknown'].includes(getErrorCode(error));
-      if (mayHaveConflicted) return attemptSave();
+      if (mayHaveConflicted) return commit(addWrites);
       throw error;
     }),
   );
@@ -83,10 +83,10 @@ export function revokeOwnAwards(
       if (snapshot.data()?.revokedAt === null) transaction.update(snapshot.ref, revocation);
     }
   }
-  return enforceTimeout(
-    commitWrites(db, revokeAll).catch((error: unknown) => {
+  return runCommits<void>(db, (commit) =>
+    commit(revokeAll).catch((error: unknown) => {
       // Rules deny a second revoke. Only then is it worth one request per award to find the rest.
-      if (getErrorCode(error) === 'notAllowed') return commitWrites(db, revokeRemaining);
+      if (getErrorCode(error) === 'notAllowed') return commit(revokeRemaining);
       throw error;
     }),
   );

@@ -1,5 +1,7 @@
 import type { CollectionPath } from '@varsity99/core';
 import {
+  disableNetwork,
+  enableNetwork,
   onSnapshot,
   type CollectionReference,
   type Firestore,
@@ -82,4 +84,12 @@ export function createCollectionQuery<T>(
   return createListQuery(`${collectionPath.path}?${filterKey}`, (db) =>
     addConstraints(getCollection(db, collectionPath)),
   );
+}
+
+/**
+ * Reopens the stream that all listeners share. On a phone, the SDK does not learn of network
+ * changes: it would wait out a backoff of up to a minute, or keep a dead connection.
+ */
+export async function reconnectListeners(db: Firestore): Promise<void> {
+  await Promise.all([disableNetwork(db), enableNetwork(db)]);
 }

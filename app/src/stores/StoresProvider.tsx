@@ -3,7 +3,9 @@ import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 're
 import type { Services } from '../services/types';
 import { createDeviceStore, syncDeviceState } from './deviceStore';
 import { createLiveStore } from './live/liveStore';
+import { syncNotifications } from './notifications/syncNotifications';
 import { createSessionStore } from './session/sessionStore';
+import { syncJoinLinks } from './session/syncJoinLinks';
 import { syncSession } from './session/syncSession';
 import { StoresContext, type Stores } from './storesContext';
 import { createToastStore } from './toastStore';
@@ -27,6 +29,8 @@ export function StoresProvider({ services, children }: StoresProviderProps): Rea
   const [stores] = useState(() => createStores(services));
   useLayoutEffect(() => syncSession(stores), [stores]);
   useLayoutEffect(() => syncDeviceState(stores), [stores]);
+  useLayoutEffect(() => syncNotifications(stores), [stores]);
+  useLayoutEffect(() => syncJoinLinks(stores), [stores]);
   useLayoutEffect(() => () => stores.live.discard(), [stores]);
   return <StoresContext value={stores}>{children}</StoresContext>;
 }

@@ -2,16 +2,30 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { AppState } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
+import type { NotificationTab } from '../services/pushService';
+import type { NotificationPreferences } from './notifications/notificationPreferences';
 import { useStores, type Stores } from './storesContext';
 
 export interface DeviceState {
   isOffline: boolean;
   /** Updated on each whole minute, so that an open screen sees a day or week end. */
   now: number;
+  /** Incremented when the connection returns, and when the app returns from the background. */
+  resumeCount: number;
+  /** Null if the account has chosen none on this phone, and undefined until storage is read. */
+  notificationPreferences: NotificationPreferences | null | undefined;
+  /** The tab of a tapped notification, until the navigator has opened it. */
+  pendingTab: NotificationTab | null;
 }
 
 export function createDeviceStore(): StoreApi<DeviceState> {
-  return createStore<DeviceState>(() => ({ isOffline: false, now: Date.now() }));
+  return createStore<DeviceState>(() => ({
+    isOffline: false,
+    now: Date.now(),
+    resumeCount: 0,
+    notificationPreferences: undefined,
+    pendingTab: null,
+  }));
 }
 
 /** Follows the clock, the connection and returns to the foreground, until the result is called. */
@@ -25,14 +39,23 @@ export function syncDeviceState({ device, live, services }: Stores): () => void 
   }
   updateClock();
 
-  const unsubscribeConnectivity = services.connectivity.subscribe((isOffline) => {
-    device.setState({ isOffline });
-    if (!isOffline) live.recover();
-  });
-  const appStateSubscription = AppState.addEventListener('change', (status) => {
-    if (status !== 'active') return;
-    updateClock();
+  function handleResume(): void {
     live.recover();
+    device.setState(({ resumeCount }) => ({ resumeCount: resumeCount + 1 }));
+  }
+
+  const unsubscribeConnectivity = services.connectivity.subscribe((isOffline) => {
+    const wasOffline = device.getState().isOffline;
+    device.setState({ isOffline });
+    if (wasOffline && !isOffline) handleResume();
+  });
+
+  // iOS also leaves `active` for a system prompt, which closes no connection.
+  let wasInBackground = false;
+  const appStateSubscription = AppState.addEventListener('change', (status) => {
+    if (status === 'active') updateClock();
+    if (status === 'active' && wasInBackground) handleResume();
+    if (status !== 'inactive') wasInBackground = status === 'background';
   });
 
   return () => {

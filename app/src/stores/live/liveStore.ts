@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { FirebaseHandles } from '../../data/firebaseHandles';
-import type { LiveQuery } from '../../data/liveQuery';
+import { reconnectListeners, type LiveQuery } from '../../data/liveQuery';
 import { startLiveSubscription, type LiveState, type LiveSubscription } from './liveSubscription';
 
 /** How long a listener outlives its last screen, so that coming back costs no reads. */
@@ -18,7 +18,7 @@ export interface LiveStore {
   statesByKey: StoreApi<Record<string, LiveState<unknown> | undefined>>;
   /** Starts `query` unless it is running. Returns a function that releases it. */
   retain(storeKey: string, query: LiveQuery<unknown>): () => void;
-  /** Restarts every listener that has failed or timed out. */
+  /** Reconnects to the server, and restarts every listener that has failed or timed out. */
   recover(): void;
   /** Stops the subscriptions whose key starts with `keyPrefix`, and drops their data. */
   discard(keyPrefix?: string): void;
@@ -66,6 +66,7 @@ export function createLiveStore(firebase: FirebaseHandles): LiveStore {
       };
     },
     recover() {
+      void reconnectListeners(firebase.db);
       for (const { subscription } of sharedByKey.values()) subscription.recover();
     },
     discard(keyPrefix = '') {

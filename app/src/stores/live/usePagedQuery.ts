@@ -24,6 +24,8 @@ export function usePagedQuery<T>(
   function createPageQuery(pageLimit: number): LiveQuery<T[]> {
     return { ...createQuery(pageLimit), isCached: pageLimit === FIRST_PAGE_SIZE };
   }
+  // Keeps the saved page current while a larger one is on screen.
+  useLiveQuery(createPageQuery(FIRST_PAGE_SIZE));
   const currentPage = useLiveQuery(createPageQuery(rowLimit));
   const isLoadingMore = rowLimit > FIRST_PAGE_SIZE && currentPage.data === undefined;
   const previousPage = useLiveQuery(isLoadingMore ? createPageQuery(rowLimit / 2) : null);

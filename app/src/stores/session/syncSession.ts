@@ -1,11 +1,15 @@
 import * as v from 'valibot';
 
-import { watchAccount, type Account } from '../../data/auth';
+import { signOutAccount, watchAccount, type Account } from '../../data/auth';
+import { readDeviceValue, writeDeviceValue } from '../../data/deviceStorage';
 import { eraseCache, readCache, writeCache } from '../../data/offlineCache';
 import type { Stores } from '../storesContext';
 import { SIGNED_OUT_SESSION, type SessionState } from './sessionStore';
 
 const SESSION_CACHE_KEY = 'session';
+
+/** Holds the id of a user who has signed out, until Auth has signed them out too. */
+const PENDING_SIGN_OUT_KEY = 'pendingSignOut';
 
 const savedSessionSchema = v.object({
   account: v.object({ userId: v.string(), email: v.string() }),
@@ -19,20 +23,59 @@ function saveSession({ account, teamId, knownTeamIds }: SessionState): void {
     void writeCache(SESSION_CACHE_KEY, { account, teamId: teamId ?? undefined, knownTeamIds });
 }
 
-/** Erases all that the previous account left in memory and storage before `account` is shown. */
-async function applyAccount(
-  { session, live, toast }: Stores,
-  account: Account | null,
-): Promise<void> {
-  if (account && account.userId === session.getState().account?.userId) return;
+function readPendingSignOut(): Promise<string | null> {
+  return readDeviceValue(PENDING_SIGN_OUT_KEY, v.string());
+}
+
+function requestAuthSignOut({ services }: Stores): void {
+  // After a failure, PENDING_SIGN_OUT_KEY remains and the next start repeats the request.
+  signOutAccount(services.firebase.auth).catch(() => undefined);
+}
+
+/** Erases all that an account left in memory and in the offline cache. */
+function eraseAccountData({ session, live, toast }: Stores): Promise<void> {
+  if (session.getState().account) toast.setState({ toast: null });
   session.setState(SIGNED_OUT_SESSION);
-  toast.setState({ toast: null });
   live.discard();
+  return eraseCache();
+}
+
+async function restoreSession(stores: Stores): Promise<void> {
+  const [savedSession, signedOutUserId] = await Promise.all([
+    readCache(SESSION_CACHE_KEY),
+    readPendingSignOut(),
+  ]);
+  if (signedOutUserId !== null) {
+    requestAuthSignOut(stores);
+    stores.session.setState({ isRestoring: false });
+    return;
+  }
+  const result = v.safeParse(savedSessionSchema, savedSession);
+  if (result.success) stores.session.setState({ ...result.output, isRestoring: false });
+}
+
+async function applyAccount(stores: Stores, account: Account | null): Promise<void> {
+  const { session } = stores;
+  if (account && account.userId === session.getState().account?.userId) return;
+  if (account && account.userId === (await readPendingSignOut())) return;
   try {
-    await eraseCache();
+    await eraseAccountData(stores);
+    await writeDeviceValue(PENDING_SIGN_OUT_KEY, null);
   } finally {
     session.setState({ account, isRestoring: false });
   }
+}
+
+/** Signs out without waiting for Auth, which handles no sign-out while its start is stalled. */
+export async function endSession(stores: Stores): Promise<void> {
+  const { account } = stores.session.getState();
+  if (!account) return;
+  const storageWrites = [
+    writeDeviceValue(PENDING_SIGN_OUT_KEY, account.userId),
+    eraseAccountData(stores),
+  ];
+  requestAuthSignOut(stores);
+  await Promise.allSettled(storageWrites);
 }
 
 /**
@@ -41,10 +84,7 @@ async function applyAccount(
  */
 export function syncSession(stores: Stores): () => void {
   const { session, services } = stores;
-  let pendingUpdate = readCache(SESSION_CACHE_KEY).then((savedSession) => {
-    const result = v.safeParse(savedSessionSchema, savedSession);
-    if (result.success) session.setState({ ...result.output, isRestoring: false });
-  });
+  let pendingUpdate = restoreSession(stores);
 
   const unsubscribeSession = session.subscribe(saveSession);
   const unsubscribeAccount = watchAccount(services.firebase.auth, (account) => {

@@ -1,13 +1,18 @@
-import { signOutAccount } from '../../data/auth';
-import { getErrorCode } from '../../data/errors';
-import { useServices } from '../storesContext';
-import { useShowToast } from '../toastStore';
-import { createErrorToast } from '../useAction';
+import { enforceTimeout } from '../../data/requests';
+import { disableNotifications } from '../notifications/pushRegistration';
+import { useStores } from '../storesContext';
+import { endSession } from './syncSession';
+
+const TOKEN_DELETION_TIMEOUT_MS = 2000;
 
 /** Returns a function that signs out. It works offline, and never rejects. */
 export function useSignOut(): () => Promise<void> {
-  const { auth } = useServices().firebase;
-  const showToast = useShowToast();
-  return () =>
-    signOutAccount(auth).catch((error) => showToast(createErrorToast(getErrorCode(error))));
+  const stores = useStores();
+  return async () => {
+    // Only a signed-in user may delete their device token.
+    await enforceTimeout(disableNotifications(stores), TOKEN_DELETION_TIMEOUT_MS).catch(
+      () => undefined,
+    );
+    await endSession(stores);
+  };
 }

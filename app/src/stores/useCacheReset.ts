@@ -1,0 +1,13 @@
+import { eraseCache } from '../data/offlineCache';
+import { useStores } from './storesContext';
+
+/** Returns a function that discards all loaded and saved data. The user stays signed in. */
+export function useCacheReset(): () => Promise<void> {
+  const { live, session } = useStores();
+  return async () => {
+    live.discard();
+    await eraseCache();
+    // This change also saves the session again.
+    session.setState({ teamEntry: 'returned', viewedSeasonId: null });
+  };
+}
