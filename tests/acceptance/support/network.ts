@@ -1,0 +1,45 @@
+import { setLogLevel } from 'firebase/firestore';
+
+import { getEmulatorPorts } from '../../../dev/emulatorSettings';
+import { FakeConnectivityService } from '../../../dev/FakeConnectivityService';
+import { launchApp, quitApp } from './phone';
+import { TcpProxy } from './TcpProxy';
+
+/** Puts a new proxy in front of each emulator for every test of the calling file. */
+export function setUpNetwork() {
+  const proxies = {};
+  const ports = {};
+  let connectivity;
+
+  function callProxies(methodName) {
+    for (const proxy of Object.values(proxies)) proxy[methodName]();
+  }
+
+  beforeEach(async () => {
+    // The SDK logs each injected fault.
+    setLogLevel('silent');
+    connectivity = new FakeConnectivityService();
+    for (const name of ['auth', 'firestore', 'functions']) {
+      proxies[name] = new TcpProxy();
+      ports[name] = await proxies[name].start(getEmulatorPorts()[name]);
+    }
+  });
+  afterEach(async () => {
+    callProxies('stop');
+    await quitApp();
+  });
+
+  return {
+    proxies,
+    launchApp: ({ account, services } = {}) =>
+      launchApp({ account, ports, services: { connectivity, ...services } }),
+    /** Unlike airplane mode, these faults leave the phone reporting a connection. */
+    refuse: () => callProxies('refuse'),
+    stall: () => callProxies('stall'),
+    restore: () => callProxies('restore'),
+    setAirplaneMode(isOn) {
+      callProxies(isOn ? 'refuse' : 'restore');
+      connectivity.setOffline(isOn);
+    },
+  };
+}
