@@ -36,7 +36,7 @@ export function PickPlayerDialog({
     <ConfirmDialog
       title={getText('claimRequests.pick.title', { name: request.displayName })}
       message={getText('claimRequests.pick.message')}
-      confirmLabel={getText('claimRequests.commands.confirm')}
+      confirmLabel={getText('claimRequests.pick.confirm')}
       isConfirmDisabled={!selectedPlayer}
       onConfirm={() => selectedPlayer && onLink([{ request, player: selectedPlayer }])}
       onCancel={onCancel}

@@ -184,7 +184,7 @@ export function ClaimRequestsScreen({ navigation }: ScreenProps<'ClaimRequests'>
             name: dialog.request.displayName,
           })}
           message={getText(`claimRequests.${dialog.type}.message`)}
-          confirmLabel={getText(`claimRequests.commands.${dialog.type}`)}
+          confirmLabel={getText(`claimRequests.${dialog.type}.confirm`)}
           isDestructive={dialog.type === 'decline'}
           onConfirm={() => resolveRequest(dialog.type, dialog.request)}
           onCancel={closeDialog}

@@ -1,12 +1,12 @@
 import { previewNewBadges, type ScoringSettings, type Season } from '@varsity99/core';
 import type { ReactElement } from 'react';
 
-import { tints } from '../../../theme';
+import { BadgeEmblem } from '../../components/badges/BadgeEmblem';
 import { MemberAvatar } from '../../components/base/MemberAvatar';
-import { TintedChip } from '../../components/base/TintedChip';
 import { Notice } from '../../components/feedback/Notice';
 import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { ListRow } from '../../components/layout/ListRow';
+import { Row } from '../../components/layout/Row';
 import { ConfirmDialog } from '../../modals/ConfirmDialog';
 import { useScoredPlayers } from '../../stores/scoring/useScoredPlayers';
 import { getText } from '../../translations';
@@ -50,12 +50,17 @@ export function BadgePreviewDialog({
         <ListRow
           key={player.membershipId}
           title={player.displayName}
-          subtitle={badgeCodes.map((badgeCode) => getText(`badgeNames.${badgeCode}`)).join(' · ')}
+          subtitle={[
+            ...badgeCodes.map((badgeCode) => getText(`badgeNames.${badgeCode}`)),
+            ...(player.status === 'removed' ? [getText('common.formerPlayer')] : []),
+          ].join(' · ')}
           leading={<MemberAvatar member={player} />}
           trailing={
-            player.status === 'removed' && (
-              <TintedChip label={getText('common.formerPlayer')} tint={tints.neutral} />
-            )
+            <Row gap={0}>
+              {badgeCodes.map((badgeCode) => (
+                <BadgeEmblem key={badgeCode} badgeCode={badgeCode} size={32} />
+              ))}
+            </Row>
           }
         />
       ))}
