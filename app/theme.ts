@@ -104,6 +104,7 @@ export const typography = {
   secondary: { fontSize: 14, lineHeight: 20, color: colors.secondaryText },
   helper: { fontSize: 12, lineHeight: 16, color: colors.mutedText },
   chip: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
+  tabLabel: { fontFamily: 'System', fontSize: 11, lineHeight: 16, fontWeight: '700' },
   sectionLabel: {
     fontSize: 11,
     lineHeight: 16,

@@ -1,7 +1,7 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import type { FeedPost } from '@varsity99/core';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { AppText } from '../components/base/AppText';
@@ -10,7 +10,7 @@ import { MemberAvatar } from '../components/base/MemberAvatar';
 import { BadgeBanner } from '../components/feed/BadgeBanner';
 import { ClapButton } from '../components/feed/ClapButton';
 import { PointsValue } from '../components/feed/PointsValue';
-import { formatPostByline, listPostPlayers } from '../components/feed/postTexts';
+import { formatGiver, listPostPlayers } from '../components/feed/postTexts';
 import { PostToolbar } from '../components/feed/PostToolbar';
 import { RecipientList } from '../components/feed/RecipientList';
 import { Card } from '../components/layout/Card';
@@ -20,6 +20,7 @@ import { useNow } from '../stores/deviceStore';
 import type { ReactionStore } from '../stores/feed/useReaction';
 import { useCurrentTeam } from '../stores/team/currentTeam';
 import { getText } from '../translations';
+import { formatElapsedTime } from '../translations/formats';
 
 interface FeedPostItemProps {
   post: FeedPost;
@@ -50,9 +51,14 @@ export const FeedPostItem = memo(function FeedPostItem({
     <Card style={styles.card}>
       <ListRow
         title={player?.displayName ?? getText('common.playerCount', { count: players.length })}
-        subtitle={formatPostByline(team, post, now)}
+        subtitle={post.postType === 'award' ? formatGiver(team, post) : undefined}
         leading={player ? <MemberAvatar member={player} /> : <IconCircle icon="account-group" />}
-        trailing={post.postType === 'award' ? <PointsValue award={post} /> : undefined}
+        trailing={
+          <View style={styles.summary}>
+            {post.postType === 'award' && <PointsValue award={post} />}
+            <AppText variant="helper">{formatElapsedTime(post.createdAt, now)}</AppText>
+          </View>
+        }
         onPress={player ? () => openProfile(player.membershipId) : toggleRecipients}
       />
       {post.postType === 'badge' && <BadgeBanner badgeCode={post.badgeCode} />}
@@ -74,4 +80,5 @@ export const FeedPostItem = memo(function FeedPostItem({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  summary: { alignItems: 'flex-end' },
 });

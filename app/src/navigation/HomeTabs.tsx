@@ -41,7 +41,7 @@ export function HomeTabs(): ReactElement {
           tabBarButtonTestID: `tab-${route.name}`,
           tabBarActiveTintColor: colors.text,
           tabBarInactiveTintColor: colors.mutedText,
-          tabBarLabelStyle: typography.chip,
+          tabBarLabelStyle: typography.tabLabel,
           tabBarAllowFontScaling: false,
           tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
           tabBarIcon: ({ focused, color }) => (

@@ -6,7 +6,7 @@ import {
   type RatedPlayer,
 } from '@varsity99/core';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { badgeTints, colors, emblemColors, spacing } from '../../../theme';
 import { useEarnedBadges } from '../../stores/profile/useEarnedBadges';

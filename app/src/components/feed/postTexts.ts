@@ -1,13 +1,13 @@
 import {
   compareByName,
   findMember,
+  type AwardPost,
   type FeedPost,
   type NamedMember,
   type TeamMembers,
 } from '@varsity99/core';
 
 import { getText } from '../../translations';
-import { formatElapsedTime } from '../../translations/formats';
 
 /** Lists the players of `post` by name. */
 export function listPostPlayers(team: TeamMembers, post: FeedPost): NamedMember[] {
@@ -22,15 +22,12 @@ export function listPostPlayers(team: TeamMembers, post: FeedPost): NamedMember[
     .sort(compareByName);
 }
 
-/** Formats as "Coach Rivera · Head coach · 2h ago". A badge post has no giver. */
-export function formatPostByline(team: TeamMembers, post: FeedPost, now: number): string {
-  const elapsedTime = formatElapsedTime(post.createdAt, now);
-  if (post.postType === 'badge') return elapsedTime;
+/** Formats as "Coach Rivera · Head coach". */
+export function formatGiver(team: TeamMembers, post: AwardPost): string {
   const giver = findMember(team, post.giverMembershipId);
-  const giverText = giver
+  return giver
     ? `${giver.displayName} · ${getText(`roles.${giver.role}`)}`
     : getText('common.formerStaff');
-  return `${giverText} · ${elapsedTime}`;
 }
 
 /** Formats as "+5 Citizen to Jordan Lee" or "Jordan Lee · Alpha". */

@@ -49,7 +49,14 @@ function PodiumColumn({ entry, metric, avatarSize, stepHeight }: PodiumColumnPro
           {entry.rank}
         </AppText>
       </View>
-      <AppText variant="bodyBold" isCentered numberOfLines={3} maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="bodyBold"
+        isCentered
+        numberOfLines={2}
+        adjustsFontSizeToFit
+        minimumFontScale={0.7}
+        maxFontSizeMultiplier={1.4}
+      >
         {entry.name}
       </AppText>
       {viewerText !== null && <TintedChip label={viewerText} style={styles.viewerChip} />}
