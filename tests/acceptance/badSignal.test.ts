@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { getSeasonPath } from '@varsity99/core';
 
 import { giveAwards } from '../support/awardFixtures';
 import { addMember, createTestTeam } from '../support/teamFixtures';
+import { listAwards } from './support/awarding';
 import { fillField, openTab, submitSignIn, tapControl } from './support/gestures';
 import { setUpNetwork } from './support/network';
 import { resumeFromBackground } from './support/operatingSystem';
@@ -24,10 +24,6 @@ beforeEach(async () => {
   player = await addMember(backend, team, 'player', { displayName: 'Jordan Lee' });
 });
 
-function listAwards() {
-  return backend.listRecords(getSeasonPath(team, 'awards'));
-}
-
 async function openEmptyFeed() {
   await network.launchApp({ account: team.head });
   await screen.findByText(/^No recognition yet/);
@@ -45,7 +41,7 @@ async function submitWithLostReply() {
   network.proxies.firestore.dropNextReply(AWARD_COMMIT);
   await tapControl('Award 5 points');
   await screen.findByText(UNREACHABLE_MESSAGE);
-  expect(await listAwards()).toHaveLength(1);
+  expect(await listAwards(team)).toHaveLength(1);
 }
 
 test('an award retried after a refused connection exists once, with its note', async () => {
@@ -54,11 +50,11 @@ test('an award retried after a refused connection exists once, with its note', a
   await tapControl('Award 5 points');
   await screen.findByText(UNREACHABLE_MESSAGE);
   network.restore();
-  expect(await listAwards()).toEqual([]);
+  expect(await listAwards(team)).toEqual([]);
   await tapControl('Retry');
 
   await screen.findByText(SUCCESS_TOAST);
-  expect(await listAwards()).toMatchObject([{ note: NOTE }]);
+  expect(await listAwards(team)).toMatchObject([{ note: NOTE }]);
 });
 
 test('an award retried on a stalled connection exists once after it is restored', async () => {
@@ -70,20 +66,20 @@ test('an award retried on a stalled connection exists once after it is restored'
   network.restore();
 
   await screen.findByText(SUCCESS_TOAST);
-  expect(await listAwards()).toHaveLength(1);
+  expect(await listAwards(team)).toHaveLength(1);
 });
 
 test('a stalled commit that arrives after its retry adds no second award', async () => {
   await fillAwardForm();
-  void network.proxies.firestore.stallNextRequest(AWARD_COMMIT);
+  const stalledCommit = network.proxies.firestore.stallNextRequest(AWARD_COMMIT);
   await tapControl('Award 5 points');
   await tapControl('Retry');
   await screen.findByText(SUCCESS_TOAST);
-  const expectedAwards = await listAwards();
-  await network.proxies.firestore.releaseRequest();
+  const expectedAwards = await listAwards(team);
+  await network.proxies.firestore.deliverRequest(await stalledCommit);
 
   expect(expectedAwards).toHaveLength(1);
-  expect(await listAwards()).toEqual(expectedAwards);
+  expect(await listAwards(team)).toEqual(expectedAwards);
 });
 
 test('case 13: Retry after a lost reply leaves one award and shows a success toast', async () => {
@@ -91,7 +87,7 @@ test('case 13: Retry after a lost reply leaves one award and shows a success toa
   await tapControl('Retry');
 
   expect(await screen.findByText(SUCCESS_TOAST)).toBeOnTheScreen();
-  expect(await listAwards()).toHaveLength(1);
+  expect(await listAwards(team)).toHaveLength(1);
 });
 
 test('a form edited after a lost reply saves nothing more, and says what was saved', async () => {
@@ -100,7 +96,7 @@ test('a form edited after a lost reply saves nothing more, and says what was sav
   await tapControl('Award 6 points');
 
   expect(await screen.findByText(/already.*\+5 Performance to Jordan Lee/i)).toBeOnTheScreen();
-  expect(await listAwards()).toMatchObject([{ points: 5 }]);
+  expect(await listAwards(team)).toMatchObject([{ points: 5 }]);
 });
 
 test('an Undo whose reply is lost succeeds on Retry', async () => {
@@ -112,7 +108,7 @@ test('an Undo whose reply is lost succeeds on Retry', async () => {
   await tapControl('Retry');
 
   await screen.findByText('Award undone');
-  expect(await listAwards()).toMatchObject([{ revokedAt: expect.any(Number) }]);
+  expect(await listAwards(team)).toMatchObject([{ revokedAt: expect.any(Number) }]);
 });
 
 test('a stalled sign-in shows a spinner, then a Retry that signs in', async () => {

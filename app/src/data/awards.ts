@@ -9,7 +9,7 @@ import { serverTimestamp, type Firestore, type Transaction } from 'firebase/fire
 
 import { getReference } from './collections';
 import { getErrorCode } from './errors';
-import { runCommits } from './requests';
+import { commitWithConflictRetry, runCommits } from './requests';
 
 export interface AwardBatch extends SeasonKey {
   /** The `awardId` of the first recipient. */
@@ -52,17 +52,8 @@ async function addAwardWrites(
  * returns that attempt's first award, and otherwise null.
  */
 export function saveAwardBatch(db: Firestore, batch: AwardBatch): Promise<Award | null> {
-  function addWrites(transaction: Transaction): Promise<Award | null> {
-    return addAwardWrites(db, transaction, batch);
-  }
-  return runCommits<Award | null>(db, (commit) =>
-    commit(addWrites).catch((error: unknown) => {
-      // A stalled attempt that lands between this one's read and commit makes the commit fail.
-      const mayHaveConflicted = ['notAllowed', 'unknown'].includes(getErrorCode(error));
-      if (mayHaveConflicted) return commit(addWrites);
-      throw error;
-    }),
-  );
+  // A stalled attempt that lands between this one's read and commit makes the commit fail.
+  return commitWithConflictRetry(db, (transaction) => addAwardWrites(db, transaction, batch));
 }
 
 /** Revokes awards that the caller gave. Awards that are already revoked are skipped. */

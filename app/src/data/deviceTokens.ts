@@ -8,7 +8,7 @@ import { serverTimestamp, type DocumentReference, type Firestore } from 'firebas
 import { getReference } from './collections';
 import { RequestError } from './errors';
 import type { FirebaseHandles } from './firebaseHandles';
-import { commitWrites, isCallablePending } from './requests';
+import { commitWithConflictRetry, commitWrites, isCallablePending } from './requests';
 
 interface DeviceTokenKey {
   userId: string;
@@ -31,7 +31,7 @@ export function createDeviceToken(
   key: DeviceTokenKey,
   fields: Pick<DeviceToken, 'token' | 'platform'>,
 ): Promise<void> {
-  return commitWrites(db, async (transaction) => {
+  return commitWithConflictRetry(db, async (transaction) => {
     // This read makes a delayed commit fail if the user's document is deleted before it lands.
     await transaction.get(getReference(db, getRootPath('users'), key.userId));
     // Rejects for an account that is already deleted.

@@ -4,7 +4,7 @@ import { getAuth } from 'firebase/auth';
 import { runTransaction, type Firestore, type Transaction } from 'firebase/firestore';
 import { httpsCallable, type Functions } from 'firebase/functions';
 
-import { RequestError } from './errors';
+import { getErrorCode, RequestError } from './errors';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -67,6 +67,17 @@ export function runCommits<T>(
 /** Commits now or rejects. `setDoc` and `writeBatch` would queue while disconnected. */
 export function commitWrites<T>(db: Firestore, addWrites: AddWrites<T>): Promise<T> {
   return runCommits<T>(db, (commit) => commit(addWrites));
+}
+
+/** Like `commitWrites`, with a second attempt if a document may have changed since it was read. */
+export function commitWithConflictRetry<T>(db: Firestore, addWrites: AddWrites<T>): Promise<T> {
+  return runCommits<T>(db, (commit) =>
+    commit(addWrites).catch((error: unknown) => {
+      const mayHaveConflicted = ['notAllowed', 'unknown'].includes(getErrorCode(error));
+      if (mayHaveConflicted) return commit(addWrites);
+      throw error;
+    }),
+  );
 }
 
 export function invokeCallable<N extends CallableName>(

@@ -11,7 +11,8 @@ export class TcpProxy {
   requestFault = null;
 
   async start(targetPort) {
-    this.server = createServer((client) => this.acceptClient(client, targetPort));
+    this.targetPort = targetPort;
+    this.server = createServer((client) => this.acceptClient(client));
     await once(this.server.listen(0, LOOPBACK_HOST), 'listening');
     return this.server.address().port;
   }
@@ -40,7 +41,7 @@ export class TcpProxy {
     }
   }
 
-  /** Holds the next request that matches `pattern`, and resolves when it arrives. */
+  /** Holds the next request that matches `pattern`, and resolves with its text. */
   stallNextRequest(pattern) {
     return new Promise((onMatch) => {
       this.requestFault = { pattern, flags: { isStalled: true }, onMatch };
@@ -52,11 +53,12 @@ export class TcpProxy {
     this.requestFault = { pattern, flags: { shouldDropReply: true } };
   }
 
-  /** Delivers the request that `stallNextRequest` holds, and resolves at the emulator's reply. */
-  async releaseRequest() {
-    const { upstream } = [...this.connections].find(({ isStalled }) => isStalled);
-    this.restore();
+  /** Delivers a request whose client has disconnected, and resolves at the emulator's reply. */
+  async deliverRequest(requestText) {
+    const upstream = connect(this.targetPort, LOOPBACK_HOST);
+    upstream.write(requestText);
     await once(upstream, 'data');
+    upstream.destroy();
   }
 
   /** Ends every fault, and delivers the buffered traffic. */
@@ -72,18 +74,17 @@ export class TcpProxy {
     connection.requestText = /^(GET|POST) /.test(text) ? text : connection.requestText + text;
     if (!this.requestFault?.pattern.test(connection.requestText)) return;
     Object.assign(connection, this.requestFault.flags);
-    this.requestFault.onMatch?.();
+    this.requestFault.onMatch?.(connection.requestText);
     this.requestFault = null;
   }
 
-  acceptClient(client, targetPort) {
+  acceptClient(client) {
     if (this.mode === 'refused') {
       client.resetAndDestroy();
       return;
     }
-    const upstream = connect(targetPort, LOOPBACK_HOST);
+    const upstream = connect(this.targetPort, LOOPBACK_HOST);
     const connection = {
-      upstream,
       isStalled: this.mode === 'stalled',
       shouldDropReply: false,
       requestText: '',
