@@ -13,6 +13,8 @@ import { pickReminderTime, submitSignOut } from './support/settingsGestures';
 
 const NOTIFICATION = { title: 'Eagles Football', body: 'Who earned it today?', tab: 'Roster' };
 const FAILURE_MESSAGE = /^Couldn’t turn on notifications/;
+// The `toBeChecked` matcher does not recognize Android's native switch.
+const SWITCH_VALUE_PROP = Platform.OS === 'android' ? 'on' : 'value';
 
 const network = setUpNetwork();
 let team;
@@ -52,7 +54,7 @@ function expectNoReminders() {
 
 async function expectToggleOff(message) {
   expect(await screen.findByText(message)).toBeVisible();
-  expect(screen.getByLabelText('Notifications')).not.toBeChecked();
+  expect(screen.getByLabelText('Notifications')).toHaveProp(SWITCH_VALUE_PROP, false);
   await expectNoReminders();
 }
 
@@ -125,7 +127,7 @@ test('a permission revoked in the phone’s settings turns notifications off', a
   resumeFromBackground();
 
   await expectSavedTokens([]);
-  expect(screen.getByLabelText('Notifications')).not.toBeChecked();
+  expect(screen.getByLabelText('Notifications')).toHaveProp(SWITCH_VALUE_PROP, false);
 });
 
 test('sign-out deletes the token, the reminders and the preferences', async () => {

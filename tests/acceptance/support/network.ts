@@ -9,6 +9,7 @@ import { TcpProxy } from './TcpProxy';
 export function setUpNetwork() {
   const proxies = {};
   const ports = {};
+  const startedProxies = [];
   let connectivity;
 
   function callProxies(methodName) {
@@ -21,13 +22,16 @@ export function setUpNetwork() {
     connectivity = new FakeConnectivityService();
     for (const name of ['auth', 'firestore', 'functions']) {
       proxies[name] = new TcpProxy();
+      startedProxies.push(proxies[name]);
       ports[name] = await proxies[name].start(getEmulatorPorts()[name]);
     }
   });
   afterEach(async () => {
-    callProxies('stop');
+    // The app needs a connection to close its listeners on the emulator.
+    callProxies('restore');
     await quitApp();
   });
+  afterAll(() => startedProxies.forEach((proxy) => proxy.stop()));
 
   return {
     proxies,

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { tints } from '../../../theme';
+import { colors, tints } from '../../../theme';
 import { ProjectedCodeModal } from '../../modals/ProjectedCodeModal';
 import { createJoinLink } from '../../services/joinLinks';
 import { getText } from '../../translations';
@@ -49,5 +49,5 @@ export function ProjectCodeRow({ playerCode, onOpen }: ProjectCodeRowProps): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: tints.info.fill, borderColor: tints.info.border },
+  card: { backgroundColor: colors.page },
 });
