@@ -28,7 +28,7 @@ beforeEach(async () => {
   players = await addUnclaimedPlayers(backend, team, 2);
 });
 
-function resolveRequest({ userId }, action) {
+function submitDecision({ userId }, action) {
   const decisions = [{ action, userId, membershipId: players[0].membershipId }];
   return resolveClaimRequests(team.head, { teamId: team.teamId, decisions });
 }
@@ -57,7 +57,7 @@ describe('the requester', () => {
   test('a claimed player keeps their points', async () => {
     await giveAwards(backend, team, [players[0]]);
     const { account } = await submitClaim();
-    await resolveRequest(account, 'link');
+    await submitDecision(account, 'link');
     await findTeamName();
 
     await launchApp({ account });
@@ -97,13 +97,13 @@ describe('the requester', () => {
     await launchApp({ account });
     await tapControl(/Create a team \(coach\)/);
     await fillField('Team name', 'Unsaved');
-    await resolveRequest(account, 'admit');
+    await submitDecision(account, 'admit');
 
     expect(await findTeamName()).toBeTruthy();
   });
 
   test('a declined request says so, and leads back to Join Team', async () => {
-    await resolveRequest((await submitClaim()).account, 'decline');
+    await submitDecision((await submitClaim()).account, 'decline');
 
     expect(await screen.findByText('Request declined')).toBeVisible();
     await tapControl('Try again');
@@ -193,7 +193,7 @@ describe('the coach', () => {
     const [account] = await openRequests('Jordan Lee', 'Sam Okafor');
     await tapControl('Decline: Jordan Lee');
     await screen.findByText('Decline Jordan Lee?');
-    await resolveRequest(account, 'admit');
+    await submitDecision(account, 'admit');
 
     await waitFor(() => expect(screen.queryAllByText('Decline Jordan Lee?').length).toBe(0));
   });

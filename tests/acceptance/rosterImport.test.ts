@@ -2,14 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { listActivePlayers } from '@varsity99/core';
 
 import { addMember, addUnclaimedPlayers, createTestTeam, readTeam } from '../support/teamFixtures';
-import { dropNextReply } from './support/dropNextReply';
 import { createWorkbook, mockPickedFile } from './support/filePicker';
 import { fillField, openTab, tapControl } from './support/gestures';
-import { backend, launchApp } from './support/phone';
+import { setUpNetwork } from './support/network';
+import { backend } from './support/phone';
 
 jest.mock('expo-document-picker');
 jest.mock('expo-file-system', () => ({ File: jest.fn() }));
 
+const network = setUpNetwork();
 let team;
 
 beforeEach(async () => {
@@ -25,7 +26,7 @@ async function readPlayers() {
 }
 
 async function openImport(sourceLabel, account = team.head) {
-  await launchApp({ account });
+  await network.launchApp({ account });
   await openTab('Roster');
   await tapControl('Add players');
   await tapControl(sourceLabel, 'radio');
@@ -95,7 +96,7 @@ describe('paste', () => {
 
   test('a retry after a lost reply adds each player once', async () => {
     await previewText(createNameList(80));
-    dropNextReply('importPlayers');
+    network.proxies.functions.dropNextReply(/importPlayers/);
     await tapControl('Add 80 players');
     await screen.findByText(/Couldn’t reach the server/);
     await tapControl('Add 80 players');
@@ -190,10 +191,21 @@ describe('by hand', () => {
     expect(await readPlayers()).toHaveLength(2);
   });
 
+  test('a typed name outlasts an import from another source', async () => {
+    await openImport('By hand');
+    await fillField('Name', 'Jordan Lee');
+    await tapControl('Paste', 'radio');
+    await fillField('Names or spreadsheet cells', 'Sam Okafor');
+    await tapControl('Preview');
+    await tapControl('Add 1 player');
+
+    expect(await screen.findByDisplayValue('Jordan Lee')).toBeVisible();
+  });
+
   test('Retry after a lost reply adds the player once', async () => {
     await openImport('By hand');
     await fillField('Name', 'Jordan Lee');
-    dropNextReply('importPlayers');
+    network.proxies.functions.dropNextReply(/importPlayers/);
     await tapControl('Add player');
     await tapControl('Retry');
 

@@ -16,9 +16,9 @@ import {
   markRemoved,
   readTeam,
 } from '../support/teamFixtures';
-import { dropNextReply } from './support/dropNextReply';
 import { tapControl } from './support/gestures';
-import { backend, launchApp } from './support/phone';
+import { setUpNetwork } from './support/network';
+import { backend } from './support/phone';
 
 const PREVIOUS_MONTH = format(addMonths(new Date(), -1), 'yyyy-MM');
 const WEEKDAYS = listDates({
@@ -26,6 +26,7 @@ const WEEKDAYS = listDates({
   endDate: `${PREVIOUS_MONTH}-28`,
 }).filter(isWeekday);
 
+const network = setUpNetwork();
 let team;
 
 beforeEach(async () => {
@@ -46,7 +47,7 @@ function createBalancedAwards(pointsPerCategory) {
 }
 
 async function openScoring() {
-  await launchApp({ account: team.head });
+  await network.launchApp({ account: team.head });
   await tapControl('Settings');
   await tapControl(/Team Settings/);
   await tapControl(/Scoring/);
@@ -113,7 +114,7 @@ test('the default scale takes about 3,600 points, or 99 a week for 36 weeks', as
   await tapControl('36 weeks', 'radio');
 
   expect(screen.getByRole('radio', { name: /Scale 100/, checked: true })).toHaveTextContent(
-    /About 3,600 points in all\s*99\s*points a week/,
+    /^99\s*pts a week.*About 3,600 points in all/,
   );
 });
 
@@ -121,7 +122,7 @@ describe('after a lost reply', () => {
   beforeEach(async () => {
     await openScoring();
     await tapControl(/Scale 50/, 'radio');
-    dropNextReply('updateScoringSettings');
+    network.proxies.functions.dropNextReply(/updateScoringSettings/);
     await submitSettings();
     await screen.findByText(/Couldn’t reach the server/);
   });

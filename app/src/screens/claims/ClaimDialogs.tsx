@@ -3,11 +3,12 @@ import { useState, type ReactElement } from 'react';
 
 import { colors } from '../../../theme';
 import { AppIcon } from '../../components/base/AppIcon';
-import { RadioCard } from '../../components/forms/RadioCard';
+import { MemberAvatar } from '../../components/base/MemberAvatar';
 import { SearchField } from '../../components/forms/SearchField';
 import { ListRow } from '../../components/layout/ListRow';
-import { Fill, Row } from '../../components/layout/Row';
+import { RowCard } from '../../components/layout/RowCard';
 import { NoMatchesCard } from '../../components/player/NoMatchesCard';
+import { OptionRow } from '../../components/settings/OptionRow';
 import { ConfirmDialog } from '../../modals/ConfirmDialog';
 import { getText } from '../../translations';
 import { formatPlayerDetails } from '../../translations/formats';
@@ -48,10 +49,11 @@ export function PickPlayerDialog({
       />
       {visiblePlayers.length === 0 && <NoMatchesCard />}
       {visiblePlayers.map((player) => (
-        <RadioCard
+        <OptionRow
           key={player.membershipId}
           title={player.displayName}
           subtitle={formatPlayerDetails(player)}
+          leading={<MemberAvatar member={player} size={32} />}
           isSelected={player === selectedPlayer}
           onSelect={() => setSelectedId(player.membershipId)}
         />
@@ -74,15 +76,14 @@ export function ConfirmMatchesDialog({
       onCancel={onCancel}
     >
       {matches.map(({ request, player }) => (
-        <Row key={request.userId} accessible>
-          <Fill>
-            <ListRow title={request.displayName} subtitle={formatPlayerDetails(request)} />
-          </Fill>
-          <AppIcon name="arrow-right" color={colors.mutedText} />
-          <Fill>
-            <ListRow title={player.displayName} subtitle={formatPlayerDetails(player)} />
-          </Fill>
-        </Row>
+        <RowCard key={request.userId} accessible>
+          <ListRow title={request.displayName} subtitle={formatPlayerDetails(request)} />
+          <ListRow
+            title={player.displayName}
+            subtitle={formatPlayerDetails(player)}
+            leading={<AppIcon name="arrow-right-bottom" color={colors.mutedText} />}
+          />
+        </RowCard>
       ))}
     </ConfirmDialog>
   );

@@ -98,7 +98,7 @@ export function ClaimRequestsScreen({ navigation }: ScreenProps<'ClaimRequests'>
     );
   }
 
-  function resolveRequest(
+  function submitDecision(
     action: 'admit' | 'decline',
     { userId, displayName }: ClaimRequest,
   ): void {
@@ -186,7 +186,7 @@ export function ClaimRequestsScreen({ navigation }: ScreenProps<'ClaimRequests'>
           message={getText(`claimRequests.${dialog.type}.message`)}
           confirmLabel={getText(`claimRequests.${dialog.type}.confirm`)}
           isDestructive={dialog.type === 'decline'}
-          onConfirm={() => resolveRequest(dialog.type, dialog.request)}
+          onConfirm={() => submitDecision(dialog.type, dialog.request)}
           onCancel={closeDialog}
         />
       )}

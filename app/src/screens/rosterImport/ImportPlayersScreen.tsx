@@ -29,9 +29,22 @@ export function ImportPlayersScreen(): ReactElement {
     resolver: valibotResolver(playerFormSchema),
     defaultValues: { displayName: '', jerseyNumber: '', gradYear: '' },
   });
+  const hasManualInput = manualForm.formState.isDirty;
 
   function openPreview(source: RosterSource): void {
     setDraft(createImportDraft(source, listActivePlayers(team)));
+  }
+
+  /** Closes the screen, unless another source still holds typed input. */
+  function finishImport(): void {
+    const remainingText = sourceType === 'paste' ? '' : pastedText;
+    if (remainingText === '' && !hasManualInput) {
+      setIsImported(true);
+      return;
+    }
+    setDraft(null);
+    setPastedText(remainingText);
+    setSourceType(hasManualInput ? 'manual' : 'paste');
   }
 
   return (
@@ -41,7 +54,7 @@ export function ImportPlayersScreen(): ReactElement {
           key={draft.rows[0]?.membershipId}
           draft={draft}
           onCancel={() => setDraft(null)}
-          onImported={() => setIsImported(true)}
+          onImported={finishImport}
         />
       ) : (
         <>
@@ -61,7 +74,7 @@ export function ImportPlayersScreen(): ReactElement {
         </>
       )}
       <DiscardGuard
-        hasChanges={manualForm.formState.isDirty || pastedText !== '' || draft !== null}
+        hasChanges={hasManualInput || pastedText !== '' || draft !== null}
         shouldClose={isImported}
       />
     </>

@@ -1,10 +1,10 @@
 import { countOpenSlots, LIMITS } from '@varsity99/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 
+import { colors } from '../../../theme';
 import { AppText } from '../../components/base/AppText';
 import { Notice } from '../../components/feedback/Notice';
+import { FractionBar } from '../../components/insights/FractionBar';
 import { Card } from '../../components/layout/Card';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
@@ -18,9 +18,7 @@ export function RosterCapacityCard(): ReactElement {
       <AppText variant="rowTitle">
         {getText('rosterImport.capacity', { playerCount, maxPlayerCount })}
       </AppText>
-      <View aria-hidden>
-        <ProgressBar animatedValue={playerCount / maxPlayerCount} />
-      </View>
+      <FractionBar fraction={playerCount / maxPlayerCount} color={colors.brand} />
       <AppText variant="secondary">{getText('rosterImport.accountNote')}</AppText>
       {team.activeSeasonId === null && (
         <Notice tone="info" message={getText('rosterImport.betweenSeasons')} />

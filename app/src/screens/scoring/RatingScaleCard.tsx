@@ -2,12 +2,13 @@ import { computeGoldCardPoints, DEFAULT_RATING_SCALE } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 import { AppText } from '../../components/base/AppText';
 import { FieldFrame } from '../../components/forms/FieldFrame';
-import { RadioCard } from '../../components/forms/RadioCard';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { Card } from '../../components/layout/Card';
+import { RowCard } from '../../components/layout/RowCard';
+import { OptionRow } from '../../components/settings/OptionRow';
 import { getText } from '../../translations';
 
 const RATING_SCALES = [10, 25, 50, DEFAULT_RATING_SCALE, 200];
@@ -39,21 +40,22 @@ export function RatingScaleCard({
     const points = computeGoldCardPoints(ratingScale);
     const isDefault = ratingScale === DEFAULT_RATING_SCALE;
     return (
-      <RadioCard
-        key={ratingScale}
-        title={getText(isDefault ? 'scoringSettings.defaultScale' : 'scoringSettings.scale', {
-          ratingScale,
-        })}
-        subtitle={getText('scoringSettings.goldCardPoints', { points: formatEstimate(points) })}
-        trailing={
-          <View style={styles.weeklyPoints}>
-            <AppText variant="subheading">{formatEstimate(points / Number(weekCount))}</AppText>
-            <AppText variant="helper">{getText('scoringSettings.pointsPerWeek')}</AppText>
-          </View>
-        }
-        isSelected={ratingScale === value}
-        onSelect={() => onChange(ratingScale)}
-      />
+      <RowCard key={ratingScale} style={ratingScale === value && styles.selectedChoice}>
+        <OptionRow
+          title={getText(isDefault ? 'scoringSettings.defaultScale' : 'scoringSettings.scale', {
+            ratingScale,
+          })}
+          subtitle={getText('scoringSettings.goldCardPoints', { points: formatEstimate(points) })}
+          leading={
+            <View style={styles.weeklyPoints}>
+              <AppText variant="subheading">{formatEstimate(points / Number(weekCount))}</AppText>
+              <AppText variant="helper">{getText('scoringSettings.pointsPerWeek')}</AppText>
+            </View>
+          }
+          isSelected={ratingScale === value}
+          onSelect={() => onChange(ratingScale)}
+        />
+      </RowCard>
     );
   }
 
@@ -77,5 +79,6 @@ export function RatingScaleCard({
 
 const styles = StyleSheet.create({
   choices: { gap: spacing.sm },
-  weeklyPoints: { alignItems: 'flex-end' },
+  selectedChoice: { borderColor: colors.primary },
+  weeklyPoints: { alignItems: 'center' },
 });
