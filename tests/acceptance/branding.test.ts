@@ -123,6 +123,16 @@ test('a new name and a palette color show in the preview, and are saved', async 
   expect(await readTeam(backend, team)).toMatchObject({ name: 'Hawks', primaryColor: '#FFC72C' });
 });
 
+test('a color changed on another phone is kept beside a typed name', async () => {
+  await openBranding();
+  await fillField('Team name', 'Hawks');
+  await backend.db.doc(`teams/${team.teamId}`).update({ primaryColor: '#7A0019' });
+  await screen.findByDisplayValue('#7A0019');
+  await saveBranding();
+
+  expect(await readTeam(backend, team)).toMatchObject({ name: 'Hawks', primaryColor: '#7A0019' });
+});
+
 test('a HEIC photo is stored as a JPEG', async () => {
   await openBranding();
   await chooseLogo({ mimeType: 'image/heic' });

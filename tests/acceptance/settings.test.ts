@@ -16,13 +16,22 @@ beforeEach(async () => {
   player = await addMember(backend, team, 'player');
 });
 
-test('a player joins a second team, skips its tutorial and switches back', async () => {
-  const { playerCode } = await createTestTeam(backend, { name: 'Eagles Track' });
+async function joinFromSettings({ playerCode }) {
   await launchIntoSettings(player, 'Join or create another team', /Join with a code/);
   await fillField('Team code', playerCode);
   await fillField('Your name', 'Jordan Lee');
   await tapControl('Join team');
   await tapControl('Skip');
+}
+
+test('joining the team that is already open leads back to Home', async () => {
+  await joinFromSettings(team);
+
+  expect(await screen.findByTestId('tab-Me')).toBeOnTheScreen();
+});
+
+test('a player joins a second team, skips its tutorial and switches back', async () => {
+  await joinFromSettings(await createTestTeam(backend, { name: 'Eagles Track' }));
   await expectText('Eagles Track');
 
   for (const name of ['Settings', 'Switch team', 'Eagles Football, Player']) await tapControl(name);

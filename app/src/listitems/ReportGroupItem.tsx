@@ -8,12 +8,14 @@ import { AppText } from '../components/base/AppText';
 import { CATEGORY_ICONS } from '../components/base/CategoryChip';
 import { IconCircle } from '../components/base/IconCircle';
 import { BadgeEmblem } from '../components/badges/BadgeEmblem';
+import { formatPostByline, formatPostSummary } from '../components/feed/postTexts';
 import { QueryFallback } from '../components/feedback/QueryFallback';
 import { Card } from '../components/layout/Card';
 import { ListRow } from '../components/layout/ListRow';
 import { RowCard } from '../components/layout/RowCard';
 import { ButtonRow } from '../components/settings/ButtonRow';
 import { RequestDialog } from '../modals/RequestDialog';
+import { useNow } from '../stores/deviceStore';
 import { useReportedPost } from '../stores/program/useReportGroups';
 import { useCurrentTeam } from '../stores/team/currentTeam';
 import { useCallable } from '../stores/useCallable';
@@ -22,37 +24,23 @@ import { formatShortDate } from '../translations/formats';
 
 function PostSummary({ post }: { post: FeedPost | null }): ReactElement {
   const { team } = useCurrentTeam();
+  const now = useNow();
   if (!post) return <AppText variant="secondary">{getText('reportReview.postGone')}</AppText>;
 
-  const players = post.playerMembershipIds.flatMap((id) => findMember(team, id) ?? []);
-  const onlyPlayer = players.length === 1 ? players[0] : undefined;
-  const title = onlyPlayer?.displayName ?? getText('common.playerCount', { count: players.length });
-  if (post.postType === 'badge') {
-    return (
-      <ListRow
-        title={title}
-        subtitle={getText(`badgeNames.${post.badgeCode}`)}
-        leading={<BadgeEmblem badgeCode={post.badgeCode} size={40} />}
-      />
-    );
-  }
-
-  const giverName =
-    findMember(team, post.giverMembershipId)?.displayName ?? getText('common.formerStaff');
-  const tint = categoryTints[post.category];
   return (
     <>
       <ListRow
-        title={title}
-        subtitle={`${getText(`categories.${post.category}`)} · ${giverName}`}
-        leading={<IconCircle icon={CATEGORY_ICONS[post.category]} tint={tint} />}
-        trailing={
-          <AppText variant="heading" color={tint.text}>
-            +{post.points}
-          </AppText>
+        title={formatPostSummary(team, post)}
+        subtitle={formatPostByline(team, post, now)}
+        leading={
+          post.postType === 'badge' ? (
+            <BadgeEmblem badgeCode={post.badgeCode} size={40} />
+          ) : (
+            <IconCircle icon={CATEGORY_ICONS[post.category]} tint={categoryTints[post.category]} />
+          )
         }
       />
-      {post.note !== null && <AppText>{post.note}</AppText>}
+      {post.postType === 'award' && post.note !== null && <AppText>{post.note}</AppText>}
     </>
   );
 }

@@ -21,9 +21,10 @@ function TeamGate({ userId, teamId }: { userId: string; teamId: string }): React
 
 function SelectionGate({ userId }: { userId: string }): ReactElement {
   const selection = useTeamSelection(userId);
+  const openTeamCallCount = useSession((session) => session.openTeamCallCount);
   if (selection.data === undefined) return <StartupScreen result={selection} />;
   if (selection.data === null) return <RootNavigator />;
-  return <TeamGate key={selection.data} userId={userId} teamId={selection.data} />;
+  return <TeamGate key={openTeamCallCount} userId={userId} teamId={selection.data} />;
 }
 
 /** A deletion replaces the navigator, so that no screen or effect writes to the data being deleted. */

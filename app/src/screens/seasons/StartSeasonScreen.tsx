@@ -3,6 +3,7 @@ import {
   CALLABLE_SCHEMAS,
   listActivePlayers,
   listGraduateCandidates,
+  listMembershipIds,
   type CallableInput,
   type CallableRequestData,
 } from '@varsity99/core';
@@ -12,19 +13,17 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { AppText } from '../../components/base/AppText';
-import { MemberAvatar } from '../../components/base/MemberAvatar';
 import { Notice } from '../../components/feedback/Notice';
-import { CheckboxRow } from '../../components/forms/CheckboxRow';
 import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { SelectionBar } from '../../components/forms/SelectionBar';
+import { PlayerChecklist } from '../../components/forms/PlayerChecklist';
 import { Card } from '../../components/layout/Card';
 import { EditFormScreen } from '../../components/settings/EditFormScreen';
 import { useSession } from '../../stores/session/useSession';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { useCallable } from '../../stores/useCallable';
 import { getText } from '../../translations';
-import { formatIsoDate, formatPlayerDetails } from '../../translations/formats';
+import { formatIsoDate } from '../../translations/formats';
 
 function createDefaultValues(teamId: string): CallableRequestData<'startSeason'> {
   return { teamId, seasonId: randomUUID(), name: '', startDate: formatIsoDate(new Date()) };
@@ -51,16 +50,11 @@ export function StartSeasonScreen(): ReactElement {
     previousSeason.startDate,
     startDate,
   );
-  const candidateIds = candidates.map((player) => player.membershipId);
   // A change of `startDate` can hide a checked player, who must then stay on the team.
-  const graduateMembershipIds = candidateIds.filter((id) => checkedIds.includes(id));
+  const graduateMembershipIds = listMembershipIds(candidates).filter((id) =>
+    checkedIds.includes(id),
+  );
   const graduateCount = graduateMembershipIds.length;
-
-  function setChecked(membershipId: string, isChecked: boolean): void {
-    setCheckedIds(
-      isChecked ? [...checkedIds, membershipId] : checkedIds.filter((id) => id !== membershipId),
-    );
-  }
 
   async function saveSeason(values: CallableInput<'startSeason'>): Promise<void> {
     await startSeason({ ...values, graduateMembershipIds });
@@ -94,21 +88,11 @@ export function StartSeasonScreen(): ReactElement {
       {candidates.length > 0 && (
         <Card title={getText('startSeason.graduatesSection')}>
           <AppText variant="secondary">{getText('startSeason.graduatesHelper')}</AppText>
-          <SelectionBar
-            selectedCount={graduateCount}
-            onSelectAll={() => setCheckedIds(candidateIds)}
-            onClear={() => setCheckedIds([])}
+          <PlayerChecklist
+            players={candidates}
+            selectedIds={graduateMembershipIds}
+            onChange={setCheckedIds}
           />
-          {candidates.map((candidate) => (
-            <CheckboxRow
-              key={candidate.membershipId}
-              label={candidate.displayName}
-              helperText={formatPlayerDetails(candidate)}
-              leading={<MemberAvatar member={candidate} size={32} />}
-              isChecked={checkedIds.includes(candidate.membershipId)}
-              onChange={(isChecked) => setChecked(candidate.membershipId, isChecked)}
-            />
-          ))}
         </Card>
       )}
     </EditFormScreen>

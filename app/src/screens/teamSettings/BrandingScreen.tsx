@@ -31,7 +31,9 @@ export function BrandingScreen(): ReactElement {
   const { control, handleSubmit, formState } = useForm({
     resolver: valibotResolver(brandingFormSchema),
     mode: 'onTouched',
-    defaultValues: {
+    // An unedited field follows the team, so that Save keeps a change from another phone.
+    resetOptions: { keepDirtyValues: true },
+    values: {
       name: team.name,
       sport: team.sport,
       primaryColor: team.primaryColor,
@@ -47,7 +49,7 @@ export function BrandingScreen(): ReactElement {
   return (
     <EditFormScreen
       handleSubmit={handleSubmit}
-      hasChanges={formState.isDirty || changedLogo !== null}
+      hasChanges={Object.keys(formState.dirtyFields).length > 0 || changedLogo !== null}
       saveValues={(branding) => saveBranding(branding, changedLogo)}
       successMessage={getText('branding.saved')}
     >

@@ -132,11 +132,7 @@ function PostIllustration({ isPublic }: { isPublic: boolean }): ReactElement {
         {isPublic ? (
           <TintedChip icon="hand-clap" label="14" tint={tints.warning} />
         ) : (
-          <TintedChip
-            icon="lock"
-            label={getText('tutorial.samples.private')}
-            tint={tints.neutral}
-          />
+          <TintedChip icon="lock" label={getText('feed.private')} tint={tints.neutral} />
         )}
       </Row>
     </Card>

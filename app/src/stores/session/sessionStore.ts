@@ -11,6 +11,8 @@ interface AccountSession {
   /** Null when the account has no team, and undefined until that is known. */
   teamId: string | null | undefined;
   teamEntry: TeamEntry;
+  /** Keys the navigator, so that joining the team that is already open also leaves the form. */
+  openTeamCallCount: number;
   /** The teams of the last known active memberships. One that drops out has its cache erased. */
   knownTeamIds: string[];
   /** A closed season that the user is browsing. Null shows the newest season. */
@@ -38,6 +40,7 @@ export const SIGNED_OUT_SESSION: AccountSession = {
   account: null,
   teamId: undefined,
   teamEntry: 'returned',
+  openTeamCallCount: 0,
   knownTeamIds: [],
   viewedSeasonId: null,
   teamName: null,
@@ -51,7 +54,13 @@ export function createSessionStore(): StoreApi<SessionState> {
     isRestoring: true,
     pendingJoinCode: null,
     openTeam: (teamId, teamEntry = 'returned') =>
-      set({ teamId, teamEntry, teamName: null, viewedSeasonId: null }),
+      set((state) => ({
+        teamId,
+        teamEntry,
+        openTeamCallCount: state.openTeamCallCount + 1,
+        teamName: null,
+        viewedSeasonId: null,
+      })),
     viewSeason: (viewedSeasonId) => set({ viewedSeasonId }),
     setPendingJoinCode: (pendingJoinCode) => set({ pendingJoinCode }),
     acknowledgeTeamLoss: () => set({ lostTeam: null }),
