@@ -75,3 +75,8 @@ export function renderBadge(badgeCode: BadgeCode, playerCount?: number): Html {
       ${playerCount !== undefined && renderHtml`<b>× ${playerCount}</b>`}
     </div>`;
 }
+
+export function renderBadgePanel(badges: readonly Html[]): Html | false {
+  if (badges.length === 0) return false;
+  return renderHtml`<div class="panel"><h2>${getText('handout.badges')}</h2>${badges}</div>`;
+}

@@ -12,9 +12,15 @@ import {
 
 import { categoryTints, goldCardColors } from '../../theme';
 import { getText } from '../translations';
-import { formatPlayerDetails, formatShortDate } from '../translations/formats';
+import { formatInitials, formatPlayerDetails, formatShortDate } from '../translations/formats';
 import { formatCount } from '../translations/numberFormats';
-import { renderBadge, renderCard, renderMetric, renderPage } from './handoutParts';
+import {
+  renderBadge,
+  renderBadgePanel,
+  renderCard,
+  renderMetric,
+  renderPage,
+} from './handoutParts';
 import { getGiverName } from './reportTexts';
 import { renderTrendChart } from './trendChart';
 
@@ -95,24 +101,25 @@ function renderNotes(handout: Handout, { notes }: HandoutPlayer): Html {
 
 function renderResults(handout: Handout, player: HandoutPlayer): Html {
   const badges = player.stats.badgeCodes.map((badgeCode) => renderBadge(badgeCode));
-  const hasBadges = badges.length > 0;
   return renderHtml`
     ${renderOvrCard(handout, player)}
     ${renderMetrics(handout, player)}
     <div class="row">
-      <div class="panel trend">
-        <h2>${getText('handout.trend')}</h2>
-        ${renderTrendChart(handout, player, hasBadges ? 'narrow' : 'wide')}
-      </div>
-      ${hasBadges && renderHtml`<div class="panel"><h2>${getText('handout.badges')}</h2>${badges}</div>`}
+      ${renderTrendChart(handout, player)}
+      ${renderBadgePanel(badges)}
     </div>`;
 }
 
 /** Replaces the results of a player with no awards, which would all be zero. */
 function renderThanks(handout: Handout, player: HandoutPlayer): Html {
   const { team } = handout;
+  const { jerseyNumber, displayName } = player;
+  const monogram = jerseyNumber === null ? formatInitials(displayName) : `#${jerseyNumber}`;
+  const cardContent = renderHtml`
+    <div class="monogram">${monogram}</div>
+    <div class="identity">${renderName(player)}</div>`;
   return renderHtml`
-    ${renderCard(handout, team, renderHtml`<div class="identity">${renderName(player)}</div>`)}
+    ${renderCard(handout, team, cardContent)}
     <div class="panel thanks">
       <strong>${getText('handout.thanks', { team: team.name })}</strong>
       ${getText('handout.thanksBody')}

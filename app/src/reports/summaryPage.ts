@@ -11,7 +11,13 @@ import {
 import { getText } from '../translations';
 import { formatLongDate } from '../translations/formats';
 import { formatCount, formatPercent, formatPointCount } from '../translations/numberFormats';
-import { renderBadge, renderCard, renderMetric, renderPage } from './handoutParts';
+import {
+  renderBadge,
+  renderBadgePanel,
+  renderCard,
+  renderMetric,
+  renderPage,
+} from './handoutParts';
 
 function renderTitle({ season, now }: Handout): Html {
   return renderHtml`
@@ -39,8 +45,7 @@ function renderBadgeCounts({ players }: Handout): Html | false {
     const playerCount = players.filter(({ stats }) => stats.badgeCodes.includes(badgeCode)).length;
     return playerCount > 0 ? [renderBadge(badgeCode, playerCount)] : [];
   });
-  if (badges.length === 0) return false;
-  return renderHtml`<div class="panel"><h2>${getText('handout.badges')}</h2>${badges}</div>`;
+  return renderBadgePanel(badges);
 }
 
 function renderLeaders({ leaders }: Handout): Html | false {
@@ -58,7 +63,7 @@ function renderLeaders({ leaders }: Handout): Html | false {
 function getRosterStyle(playerCount: number): string {
   if (playerCount <= 60) return 'column-count: 4; font-size: 12px';
   if (playerCount <= 100) return 'column-count: 5; font-size: 9px';
-  return 'column-count: 6; font-size: 8px';
+  return 'column-count: 5; font-size: 8px; line-height: 9.5px';
 }
 
 export function renderSummaryPage(handout: Handout): Html {

@@ -21,6 +21,11 @@ export interface FileSource {
   content: string;
 }
 
+interface ShareOptions {
+  signal?: AbortSignal;
+  onWritten?: () => void;
+}
+
 function getOutputDirectory(): Directory {
   return new Directory(Paths.cache, OUTPUT_DIRECTORY_NAME);
 }
@@ -49,13 +54,17 @@ async function writeFile(file: File, { format, content }: FileSource): Promise<v
  * Replaces the previously shared file with `source`, and opens the share sheet unless `signal` has
  * aborted. The file outlives the sheet, because an Android app can read it after the sheet closes.
  */
-export async function shareFile(source: FileSource, signal?: AbortSignal): Promise<void> {
+export async function shareFile(
+  source: FileSource,
+  { signal, onWritten }: ShareOptions = {},
+): Promise<void> {
   deleteSharedFiles();
   const outputDirectory = getOutputDirectory();
   outputDirectory.create({ idempotent: true });
   const file = new File(outputDirectory, `${source.stem}.${source.format}`);
   try {
     await writeFile(file, source);
+    onWritten?.();
     if (signal?.aborted) deleteSharedFiles();
     else await shareAsync(file.uri, SHARE_OPTIONS_BY_FORMAT[source.format]);
   } catch (error) {

@@ -1,15 +1,13 @@
 import { listExpiringStreaks, type RatedPlayer } from '@varsity99/core';
 import type { ReactElement } from 'react';
 
-import { colors, tints, type Tint } from '../../../theme';
+import { streakTint, tints } from '../../../theme';
 import { useRootNavigation } from '../../navigation/routes';
 import { useSeasonNow } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 import { AppButton } from '../base/AppButton';
 import { DashboardCard } from './DashboardCard';
 import { ExpandablePlayerList } from './ExpandablePlayerList';
-
-const STREAK_TINT: Tint = { ...tints.warning, text: colors.streak };
 
 export function ExpiringStreaksCard({
   players,
@@ -23,7 +21,7 @@ export function ExpiringStreaksCard({
   return (
     <DashboardCard
       icon={count > 0 ? 'fire' : 'check'}
-      tint={count > 0 ? STREAK_TINT : tints.success}
+      tint={count > 0 ? streakTint : tints.success}
       title={getText('insights.streaks.title')}
       subtitle={getText('insights.streaks.subtitle', { count })}
     >

@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 
 import { categoryTints, cornerRadius, spacing, tints } from '../../../theme';
 import { useRootNavigation } from '../../navigation/routes';
-import { useCategoryPresets } from '../../stores/insights/useCategoryPresets';
+import { usePresets } from '../../stores/awards/usePresets';
 import { useCurrentTeam, useSeasonNow } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 import { formatPointCount } from '../../translations/numberFormats';
@@ -25,12 +25,14 @@ import { Fill, Row } from '../layout/Row';
 const MAX_PRESET_ROW_COUNT = 4;
 
 function StepDetails({ category, points, ovr }: NextOvrStep): ReactElement {
-  const presets = useCategoryPresets(category).slice(0, MAX_PRESET_ROW_COUNT);
+  const presets = (usePresets().data ?? [])
+    .filter((preset) => preset.category === category)
+    .slice(0, MAX_PRESET_ROW_COUNT);
   const tint = categoryTints[category];
   const categoryName = getText(`categories.${category}`);
   return (
     <>
-      <Row gap={spacing.md}>
+      <Row gap={spacing.md} style={styles.step}>
         <IconCircle icon={CATEGORY_ICONS[category]} size={52} tint={tint} />
         <Fill>
           <AppText variant="subheading">
@@ -103,6 +105,7 @@ export function NextStepCard({ player: { stats } }: { player: RatedPlayer }): Re
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.xs },
   header: { justifyContent: 'space-between' },
+  step: { paddingVertical: spacing.xs },
   preset: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

@@ -15,7 +15,7 @@ export interface ExportStatus {
 }
 
 interface ReportExport extends Action<[ReportType]> {
-  /** Null when idle or cancelled. `isPending` stays true until a cancelled PDF has rendered. */
+  /** Null once the file is written or the export is cancelled, even while `isPending`. */
   status: ExportStatus | null;
   cancel: () => void;
 }
@@ -39,7 +39,7 @@ export function useReportExport(scope: ReportScope): ReportExport {
         { reportType, scope, logoUrl },
         { signal, onProgress: (progress) => setStatus({ reportType, progress }) },
       );
-      await shareFile(report, signal);
+      await shareFile(report, { signal, onWritten: () => setStatus(null) });
     } catch (error) {
       if (!signal.aborted) throw error;
     } finally {

@@ -11,8 +11,8 @@ export function useShareFile(): typeof shareFile {
     },
     [],
   );
-  return (source, signal) => {
-    lastShareRef.current = shareFile(source, signal);
+  return (source, options) => {
+    lastShareRef.current = shareFile(source, options);
     return lastShareRef.current;
   };
 }

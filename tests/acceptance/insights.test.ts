@@ -1,0 +1,144 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { getSeasonPath, ZERO_STATS } from '@varsity99/core';
+import { millisecondsInDay } from 'date-fns/constants';
+import { subDays } from 'date-fns/subDays';
+import { shareAsync } from 'expo-sharing';
+import { captureRef } from 'react-native-view-shot';
+
+import { getCollection } from '../../functions/src/common/collections';
+import { writeAwards } from '../support/awardFixtures';
+import { closeSeason } from '../support/seasonFixtures';
+import { addMember, addUnclaimedPlayers, createTestTeam } from '../support/teamFixtures';
+import { openTab, tapControl } from './support/gestures';
+import { backend, launchApp } from './support/phone';
+import { waitForSharedFile } from './support/shareSheet';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+
+beforeEach(() => jest.clearAllMocks());
+
+describe('a coach', () => {
+  let team;
+  let players;
+
+  /** Players 001 and 002 have points this week and a streak that is due. 004 and 005 have no awards. */
+  async function createTeamWithStats(tier = 'full') {
+    team = await createTestTeam(backend, { tier });
+    players = await addUnclaimedPlayers(backend, team, 5);
+    const now = Date.now();
+    const recentStats = {
+      categoryPoints: { performance: 6, classroom: 2, program: 2, citizen: 0 },
+      weekPoints: 10,
+      weekExpiresAt: now + millisecondsInDay,
+      lastIndividualAwardAt: subDays(now, 1).getTime(),
+      currentStreak: 7,
+      streakDueAt: now - millisecondsInDay / 2,
+      streakExpiresAt: now + millisecondsInDay / 2,
+    };
+    const oldStats = { lastIndividualAwardAt: subDays(now, 12).getTime() };
+    const statsCollection = getCollection(backend.db, getSeasonPath(team, 'playerSeasonStats'));
+    for (const [index, stats] of [recentStats, recentStats, oldStats].entries()) {
+      const { membershipId } = players[index];
+      await statsCollection.doc(membershipId).set({ ...ZERO_STATS, ...stats, membershipId });
+    }
+  }
+
+  async function openInsights() {
+    await launchApp({ account: team.head });
+    await openTab('Insights');
+  }
+
+  async function expectSubmittedRecipients(expectedPlayers) {
+    await tapControl(/^Award \d+ points/);
+    await waitFor(async () => {
+      const awards = await backend.listRecords(getSeasonPath(team, 'awards'));
+      expect(awards.map((award) => award.playerMembershipId).sort()).toEqual(
+        expectedPlayers.map((player) => player.membershipId).sort(),
+      );
+    });
+  }
+
+  test('sees the week’s recognition and balance, and awards every expiring streak', async () => {
+    await createTeamWithStats();
+    await openInsights();
+
+    expect(await screen.findByText('2 of 5 recognized this week')).toBeVisible();
+    expect(screen.getByLabelText('Performance: 12 points, 60%')).toBeVisible();
+    expect(screen.getByText(/^Citizen gets the least credit/)).toBeVisible();
+    await tapControl('Award all 2');
+    await expectSubmittedRecipients(players.slice(0, 2));
+  });
+
+  test('awards an overlooked player, and adds one of the form’s three suggestions', async () => {
+    await createTeamWithStats();
+    await openInsights();
+    await tapControl('Award Player 004');
+
+    expect(await screen.findAllByRole('button', { name: /^Add Player/ })).toHaveLength(3);
+    expect(screen.getByRole('button', { name: /^Add Player 004/ })).toBeDisabled();
+    await tapControl('Add Player 003. Last individual award: 12 days ago');
+    await expectSubmittedRecipients(players.slice(2, 4));
+    expect(await screen.findByText('4 of 5 recognized this week')).toBeVisible();
+  });
+
+  test('sees no streaks on the Awards tier', async () => {
+    await createTeamWithStats('awards');
+    await openInsights();
+
+    await screen.findByText('Due for recognition');
+    expect(screen.queryByText(/streak/i)).toBeNull();
+  });
+
+  test('sees a closed season’s totals, with no Award button', async () => {
+    await createTeamWithStats();
+    await closeSeason(backend, team, Date.now());
+    await openInsights();
+
+    await screen.findByText(/of 5 recognized this season/);
+    expect(screen.queryByRole('button', { name: /^Award / })).toBeNull();
+  });
+});
+
+describe('a player', () => {
+  let services;
+
+  beforeEach(async () => {
+    const team = await createTestTeam(backend);
+    const player = await addMember(backend, team, 'player', { displayName: 'Jordan Lee' });
+    for (const category of ['performance', 'classroom', 'program']) {
+      await writeAwards(backend, team, [player], { category });
+    }
+    services = await launchApp({ account: player });
+    await openTab('Me');
+    await screen.findByText('+7 OVR this week');
+  });
+
+  test('sees the next step and the presets that earn it', async () => {
+    expect(screen.getByText('3 Citizen points gets you to 8')).toBeVisible();
+    expect(await screen.findByLabelText('Led by example: 4 points')).toBeVisible();
+    expect(screen.queryByText('Morning lift')).toBeNull();
+  });
+
+  test('shares their card as a PNG, also offline', async () => {
+    captureRef.mockResolvedValue(btoa('image bytes'));
+    services.connectivity.setOffline(true);
+    await tapControl('Share my card');
+
+    const { file, options } = await waitForSharedFile();
+    const [cardRef, captureOptions] = captureRef.mock.calls[0];
+    expect(cardRef.current.props.testID).toBe('share-image');
+    expect(captureOptions).toEqual({ format: 'png', result: 'base64' });
+    expect(options).toEqual({ mimeType: 'image/png', UTI: 'public.png' });
+    expect(file.name).toBe('Jordan-Lee-OVR-card.png');
+    expect(await file.text()).toBe('image bytes');
+  });
+
+  test('is told when the card cannot be captured', async () => {
+    captureRef.mockRejectedValue(new Error('Capture failed'));
+    await tapControl('Share my card');
+
+    expect(await screen.findByText('Couldn’t share your card. Try again.')).toBeOnTheScreen();
+    expect(shareAsync).not.toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,10 @@
+import { waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+/** Waits for the only call of the mocked `shareAsync`, and returns its file and options. */
+export async function waitForSharedFile() {
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+  const [uri, options] = shareAsync.mock.calls[0];
+  return { file: new File(uri), options };
+}
