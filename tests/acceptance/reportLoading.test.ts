@@ -1,13 +1,12 @@
 import { disableNetwork } from 'firebase/firestore';
 
-import { EXPORT_PAGE_SIZE } from '../../app/src/data/pagedLoader';
 import { loadHandoutRecords, loadSeasonAwards } from '../../app/src/data/reports';
-import { runWithoutTriggers } from '../../dev/seed/backgroundTriggers';
 import { writeAwards } from '../support/awardFixtures';
 import { addUnclaimedPlayers, createTestTeam } from '../support/teamFixtures';
 import { backend, launchApp } from './support/phone';
 
-const AWARD_COUNT = EXPORT_PAGE_SIZE + 10;
+const PAGE_SIZE = 3;
+const AWARD_COUNT = 5;
 
 let team;
 let reportKey;
@@ -18,11 +17,9 @@ beforeAll(async () => {
   team = await createTestTeam(backend);
   reportKey = { teamId: team.teamId, seasonId: team.seasonId, membershipId: null };
   const [player] = await addUnclaimedPlayers(backend, team, 1);
-  await runWithoutTriggers(async () => {
-    await writeAwards(backend, team, [player], { note: 'Public praise' });
-    // These share one `createdAt`, so the page boundary falls between equal sort values.
-    await writeAwards(backend, team, Array(AWARD_COUNT - 1).fill(player), { isPublic: false });
-  });
+  await writeAwards(backend, team, [player], { note: 'Public praise' });
+  // These share one `createdAt`, so the page boundary falls between equal sort values.
+  await writeAwards(backend, team, Array(AWARD_COUNT - 1).fill(player), { isPublic: false });
 });
 
 beforeEach(async () => {
@@ -31,7 +28,11 @@ beforeEach(async () => {
 });
 
 function loadAwards(onProgress) {
-  return loadSeasonAwards(db, reportKey, { signal: controller.signal, onProgress });
+  return loadSeasonAwards(db, reportKey, {
+    signal: controller.signal,
+    onProgress,
+    pageSize: PAGE_SIZE,
+  });
 }
 
 test('loads each award once across pages, and reports progress', async () => {
@@ -40,7 +41,7 @@ test('loads each award once across pages, and reports progress', async () => {
 
   expect(new Set(awards.map((award) => award.id)).size).toBe(AWARD_COUNT);
   expect(onProgress.mock.calls.flat()).toEqual(
-    [0, EXPORT_PAGE_SIZE, AWARD_COUNT].map((loadedCount) => ({
+    [0, PAGE_SIZE, AWARD_COUNT].map((loadedCount) => ({
       loadedCount,
       totalCount: AWARD_COUNT,
     })),

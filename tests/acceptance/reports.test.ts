@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { screen, waitFor } from '@testing-library/react-native';
-import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import Papa from 'papaparse';
@@ -12,25 +11,13 @@ import { closeSeason } from '../support/seasonFixtures';
 import { addUnclaimedPlayers, createTestTeam } from '../support/teamFixtures';
 import { openTab, tapControl } from './support/gestures';
 import { backend, launchApp } from './support/phone';
-import { waitForSharedFile } from './support/shareSheet';
+import { listCachedFiles, waitForSharedFile, writePrintOutput } from './support/shareSheet';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 let team;
 let players;
-
-function writePrintOutput() {
-  const file = new File(Paths.cache, 'print-output.pdf');
-  file.write('%PDF');
-  return { uri: file.uri };
-}
-
-function listCachedFiles(directory = Paths.cache) {
-  return directory
-    .list()
-    .flatMap((entry) => (entry instanceof Directory ? listCachedFiles(entry) : entry.name));
-}
 
 async function readCsvRows(file) {
   return Papa.parse(await file.text(), { header: true }).data;

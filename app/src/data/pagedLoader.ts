@@ -10,7 +10,7 @@ import {
 import { enforceTimeout } from './requests';
 
 /** The timeout applies to each page, so a page must be small enough for a weak connection. */
-export const EXPORT_PAGE_SIZE = 500;
+const DEFAULT_PAGE_SIZE = 250;
 
 export interface LoadProgress {
   loadedCount: number;
@@ -20,6 +20,7 @@ export interface LoadProgress {
 export interface LoadOptions {
   signal: AbortSignal;
   onProgress: (progress: LoadProgress) => void;
+  pageSize?: number;
 }
 
 type PagedLoader = <T>(recordQuery: Query<T>) => Promise<T[]>;
@@ -48,7 +49,7 @@ function sendAbortableRequest<T>(sendRequest: () => Promise<T>, signal: AbortSig
  */
 export async function createPagedLoader(
   queries: readonly Query<unknown>[],
-  { signal, onProgress }: LoadOptions,
+  { signal, onProgress, pageSize = DEFAULT_PAGE_SIZE }: LoadOptions,
 ): Promise<PagedLoader> {
   const counts = await sendAbortableRequest(
     () => Promise.all(queries.map((recordQuery) => getCountFromServer(recordQuery))),
@@ -60,14 +61,14 @@ export async function createPagedLoader(
 
   return async function loadRecords<T>(recordQuery: Query<T>): Promise<T[]> {
     const records: T[] = [];
-    let pageQuery = query(recordQuery, limit(EXPORT_PAGE_SIZE));
+    let pageQuery = query(recordQuery, limit(pageSize));
     while (true) {
       const { docs } = await sendAbortableRequest(() => getDocsFromServer(pageQuery), signal);
       records.push(...docs.map((snapshot) => snapshot.data()));
       loadedCount += docs.length;
       onProgress({ loadedCount, totalCount: Math.max(totalCount, loadedCount) });
-      if (docs.length < EXPORT_PAGE_SIZE) return records;
-      pageQuery = query(recordQuery, startAfter(docs.at(-1)), limit(EXPORT_PAGE_SIZE));
+      if (docs.length < pageSize) return records;
+      pageQuery = query(recordQuery, startAfter(docs.at(-1)), limit(pageSize));
     }
   };
 }
