@@ -5,12 +5,11 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from '../components/base/AppText';
 import { PointsValue } from '../components/feed/PointsValue';
-import { formatGiver } from '../components/feed/postTexts';
+import { formatPostByline } from '../components/feed/postTexts';
 import { PostToolbar } from '../components/feed/PostToolbar';
 import { Card } from '../components/layout/Card';
 import { useNow } from '../stores/deviceStore';
 import { useCurrentTeam } from '../stores/team/currentTeam';
-import { formatElapsedTime } from '../translations/formats';
 
 interface AwardHistoryItemProps {
   post: AwardPost;
@@ -26,9 +25,7 @@ export function AwardHistoryItem({ post, onOpenMenu }: AwardHistoryItemProps): R
         <PointsValue award={post} />
       </PostToolbar>
       {post.note !== null && <AppText>{post.note}</AppText>}
-      <AppText variant="helper">
-        {formatGiver(team, post)} · {formatElapsedTime(post.createdAt, now)}
-      </AppText>
+      <AppText variant="helper">{formatPostByline(team, post, now)}</AppText>
     </Card>
   );
 }

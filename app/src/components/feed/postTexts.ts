@@ -8,6 +8,7 @@ import {
 } from '@varsity99/core';
 
 import { getText } from '../../translations';
+import { formatElapsedTime } from '../../translations/formats';
 
 /** Lists the players of `post` by name. */
 export function listPostPlayers(team: TeamMembers, post: FeedPost): NamedMember[] {
@@ -28,6 +29,12 @@ export function formatGiver(team: TeamMembers, post: AwardPost): string {
   return giver
     ? `${giver.displayName} · ${getText(`roles.${giver.role}`)}`
     : getText('common.formerStaff');
+}
+
+/** Formats as "Coach Rivera · Head coach · 2h ago". A badge post has no giver. */
+export function formatPostByline(team: TeamMembers, post: FeedPost, now: number): string {
+  const elapsedTime = formatElapsedTime(post.createdAt, now);
+  return post.postType === 'award' ? `${formatGiver(team, post)} · ${elapsedTime}` : elapsedTime;
 }
 
 /** Formats as "+5 Citizen to Jordan Lee" or "Jordan Lee · Alpha". */
