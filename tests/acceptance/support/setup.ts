@@ -1,3 +1,5 @@
+import { Agent } from 'node:http';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import NodeXMLHttpRequest from 'xhr2';
@@ -9,6 +11,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 globalThis.XMLHttpRequest = class extends NodeXMLHttpRequest {
@@ -17,6 +24,9 @@ globalThis.XMLHttpRequest = class extends NodeXMLHttpRequest {
     super.send(body || undefined);
   }
 };
+
+// The emulator closes a socket after each response. Reusing it fails, and WebChannel waits 5 to 15 s.
+NodeXMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 
 configure({ asyncUtilTimeout: 25_000 });
 
