@@ -5,7 +5,7 @@ import { Share } from 'react-native';
 import { createJoinLink } from '../../services/joinLinks';
 import { useNow } from '../../stores/deviceStore';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
-import { useCurrentJoinCode } from '../../stores/team/useCurrentJoinCode';
+import { useJoinCode } from '../../stores/team/useJoinCode';
 import { getText } from '../../translations';
 import { formatLongDate } from '../../translations/formats';
 import { AppButton } from '../base/AppButton';
@@ -52,7 +52,7 @@ interface JoinCodePanelProps {
 export function JoinCodePanel({ codeType, renderActions }: JoinCodePanelProps): ReactElement {
   const isHeadCoach = isHeadCoachRole(useCurrentTeam().viewer.role);
   const now = useNow();
-  const result = useCurrentJoinCode(codeType);
+  const result = useJoinCode(codeType);
   const joinCode = result.data;
   const label = getText(`codes.label.${codeType}`);
 

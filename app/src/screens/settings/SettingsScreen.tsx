@@ -34,7 +34,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
     <ScrollScreen>
       <AccountCard />
       {currentTeam && <TeamLinksCard />}
-      {currentTeam && <NotificationSettings />}
+      <NotificationSettings />
       <Card title={getText('settings.teamsSection')}>
         <MenuRow
           icon="swap-horizontal"

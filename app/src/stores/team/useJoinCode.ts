@@ -4,8 +4,8 @@ import { queryJoinCodes } from '../../data/teams';
 import { useLiveQuery, type LiveResult } from '../live/useLiveQuery';
 import { useCurrentTeam } from './currentTeam';
 
-/** Staff may read the player code, and only the head coach the staff code. */
-export function useJoinCode(codeType: CodeType): LiveResult<JoinCode> {
+/** Yields null for a missing code. Only the head coach may read the staff code. */
+export function useJoinCode(codeType: CodeType): LiveResult<JoinCode | null> {
   const result = useLiveQuery(queryJoinCodes(useCurrentTeam().team.id, codeType));
-  return { ...result, data: result.data?.[0] };
+  return { ...result, data: result.data && (result.data[0] ?? null) };
 }
