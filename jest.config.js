@@ -7,7 +7,6 @@ const PHONE_TESTS = ['<rootDir>/{app,tests/acceptance}/**/*.test.{ts,tsx}'];
 
 module.exports = {
   testTimeout: 120_000,
-  maxWorkers: 2,
   // Firestore's WebChannel leaves timers running after its app is deleted.
   forceExit: true,
   projects: [

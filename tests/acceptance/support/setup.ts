@@ -1,8 +1,7 @@
-import { Agent } from 'node:http';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
-import NodeXMLHttpRequest from 'xhr2';
+
+import { NodeXmlHttpRequest } from './NodeXmlHttpRequest';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -18,15 +17,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
-globalThis.XMLHttpRequest = class extends NodeXMLHttpRequest {
-  // Firestore sends '' as the body of a GET request, which xhr2 warns about.
-  send(body) {
-    super.send(body || undefined);
-  }
-};
-
-// The emulator closes a socket after each response. Reusing it fails, and WebChannel waits 5 to 15 s.
-NodeXMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
+globalThis.XMLHttpRequest = NodeXmlHttpRequest;
 
 configure({ asyncUtilTimeout: 25_000 });
 
