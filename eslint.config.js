@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 const FIREBASE = { regex: '^@?firebase', message: 'Only data/ and the entries import Firebase.' };
 const REACT = { regex: '^(react|expo)', message: 'core and functions have no user interface.' };
@@ -35,6 +35,7 @@ module.exports = defineConfig([
         {
           groups: ['builtin', ['external', 'internal'], ['parent', 'sibling', 'index']],
           'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
     },

@@ -4,12 +4,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { paperTheme } from './paperTheme';
 import { ToastHost } from './src/components/feedback/ToastHost';
 import { SessionGate } from './src/navigation/SessionGate';
 import { CrashScreen } from './src/screens/errors/CrashScreen';
 import type { Services } from './src/services/types';
 import { StoresProvider } from './src/stores/StoresProvider';
-import { paperTheme } from './theme';
 
 export function App({ services }: { services: Services }): ReactElement {
   return (

@@ -8,9 +8,9 @@ import {
   listQualifiedBadges,
 } from '@varsity99/core';
 
-import { createBackend } from '../../tests/support/backend';
 import { seedDemoTeam } from './seedDemoTeam';
 import { TEST_LOGINS } from './testLogins';
+import { createBackend } from '../../tests/support/backend';
 
 const backend = createBackend();
 // Shortly after midnight in the system time zone, before the usual hours of awards.

@@ -10,13 +10,13 @@ import {
   type Membership,
   type TeamColors,
 } from '@varsity99/core';
-import { ACTIVE_STATUS, writeMembership } from '@varsity99/functions/src/members/memberships';
 import type { CallContext } from '@varsity99/functions/src/common/callable';
 import {
   getCollection,
   getSettingsReference,
   getTeamReference,
 } from '@varsity99/functions/src/common/collections';
+import { ACTIVE_STATUS, writeMembership } from '@varsity99/functions/src/members/memberships';
 import { handleCreateTeam } from '@varsity99/functions/src/teams/createTeam';
 import { commitTeamChange } from '@varsity99/functions/src/teams/teamChange';
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { getDeviceTokensPath } from '@varsity99/core';
 
+import { backend, launchApp } from './support/phone';
 import { createDeviceToken, updateDeviceToken } from '../../app/src/data/deviceTokens';
 import { handleDeleteAccount } from '../../functions/src/accounts/deleteAccount';
-import { backend, launchApp } from './support/phone';
 
 const FIELDS = { token: 'first-token', platform: 'ios' };
 

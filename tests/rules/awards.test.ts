@@ -4,7 +4,6 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { CATEGORIES, LIMITS, listAwardableCategories } from '@varsity99/core';
 import { doc, orderBy, runTransaction, serverTimestamp, where } from 'firebase/firestore';
 
-import { createAwardRecords } from '../support/awardFixtures';
 import {
   CLOSED_SEASON_CASES,
   createRulesFixture,
@@ -12,6 +11,7 @@ import {
   omitField,
   STAFF,
 } from './rulesFixture';
+import { createAwardRecords } from '../support/awardFixtures';
 
 const { clients, team, expectAllowedActors } = createRulesFixture();
 const PLAYER_IDS = [MEMBERSHIP_IDS.player, MEMBERSHIP_IDS.teammate];

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { CATEGORIES, getNextSchoolDay, getSeasonPath, getTeamDate } from '@varsity99/core';
 
+import { createAwardRecords } from './awardFixtures';
+import { createScoredAward, SCORING_SETTINGS } from './scoringFixtures';
 import { createAwardPost } from '../../functions/src/awards/awardPosts';
 import { getCollection } from '../../functions/src/common/collections';
 import { runSeasonTransaction } from '../../functions/src/seasons/seasonTransaction';
 import { parseLedgerAwards, readLedger } from '../../functions/src/stats/ledger';
 import { writePlayerStats } from '../../functions/src/stats/writePlayerStats';
-import { createAwardRecords } from './awardFixtures';
-import { createScoredAward, SCORING_SETTINGS } from './scoringFixtures';
 
 /** Returns a time zone in which the current hour is 12, so that no team day ends during a test. */
 export function getMiddayTimeZone() {

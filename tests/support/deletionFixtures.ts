@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { getReactionId, getSeasonPath, getTeamPath } from '@varsity99/core';
 import { Firestore, WriteBatch } from 'firebase-admin/firestore';
 
-import { writeNewSeason } from '../../functions/src/seasons/writeNewSeason';
 import { getCollection } from '../../functions/src/common/collections';
+import { writeNewSeason } from '../../functions/src/seasons/writeNewSeason';
 import { commitTeamChange } from '../../functions/src/teams/teamChange';
 
 /** Lists every document under `parent`, including those whose parent document is missing. */

@@ -2,8 +2,8 @@ import { getSeasonPath, getTeamPath } from '@varsity99/core';
 import { millisecondsInDay } from 'date-fns/constants';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
-import { handleEndSeason } from '../../functions/src/seasons/endSeason';
 import { addUnclaimedPlayers, createTestTeam } from './teamFixtures';
+import { handleEndSeason } from '../../functions/src/seasons/endSeason';
 
 /** Noon on Monday 2026-10-05 in America/Chicago, the default time zone of a test team. */
 export const SEASON_START = Date.parse('2026-10-05T17:00Z');

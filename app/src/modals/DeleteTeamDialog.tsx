@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { FieldFrame } from '../components/forms/FieldFrame';
 import { OutlinedInput } from '../components/forms/OutlinedInput';
-import { useStartDeletion } from '../stores/program/useDeletion';
+import { useStartDeletion } from '../stores/session/useDeletion';
 import { useCurrentTeam } from '../stores/team/currentTeam';
 import { useAction } from '../stores/useAction';
 import { getText } from '../translations';

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 
+import { ConfirmDialog } from './ConfirmDialog';
 import { useShowToast } from '../stores/toastStore';
 import { useAction } from '../stores/useAction';
-import { ConfirmDialog } from './ConfirmDialog';
 
 interface RequestDialogProps extends Omit<
   ComponentProps<typeof ConfirmDialog>,

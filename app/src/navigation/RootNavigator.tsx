@@ -4,31 +4,24 @@ import {
   type InitialState,
   type Theme,
 } from '@react-navigation/native';
-import { isStaffRole } from '@varsity99/core';
+import { isCoachRole, isHeadCoachRole, isStaffRole } from '@varsity99/core';
 import type { ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 
+import { renderAccountScreens } from './accountScreens';
+import { renderCoachScreens } from './coachScreens';
+import { RootStack } from './routes';
 import { colors } from '../../theme';
 import { TeamLossDialog } from '../modals/TeamLossDialog';
-import { AwardPointsScreen } from '../screens/awards/AwardPointsScreen';
-import { CreateTeamScreen } from '../screens/onboarding/CreateTeamScreen';
-import { JoinTeamScreen } from '../screens/onboarding/JoinTeamScreen';
-import { RoleChoiceScreen } from '../screens/onboarding/RoleChoiceScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
-import { PlayerProfileScreen } from '../screens/player/PlayerProfileScreen';
-import { TeamCodesScreen } from '../screens/team/TeamCodesScreen';
 import type { TeamEntry } from '../stores/session/sessionStore';
 import { useSession } from '../stores/session/useSession';
 import { useOptionalTeam } from '../stores/team/currentTeam';
-import { getText } from '../translations';
 import { AppHeader } from './AppHeader';
-import { HomeTabs } from './HomeTabs';
-import { renderAwardingScreens } from './awardingScreens';
 import { ExternalNavigation } from './ExternalNavigation';
-import { renderProgramScreens } from './programScreens';
-import { renderReportScreens } from './reportScreens';
-import { renderRosterImportScreens } from './rosterImportScreens';
-import { RootStack } from './routes';
+import { renderHeadCoachScreens } from './headCoachScreens';
+import { renderMemberScreens } from './memberScreens';
+import { renderStaffScreens } from './staffScreens';
 
 const NAVIGATION_THEME: Theme = {
   ...DefaultTheme,
@@ -49,7 +42,7 @@ export function RootNavigator(): ReactElement {
   const isSignedIn = useSession((session) => session.account !== null);
   const teamEntry = useSession((session) => session.teamEntry);
   const currentTeam = useOptionalTeam();
-  const role = currentTeam?.viewer.role ?? null;
+  const role = currentTeam?.viewer.role;
 
   return (
     <Portal.Host>
@@ -58,52 +51,12 @@ export function RootNavigator(): ReactElement {
         initialState={currentTeam ? INITIAL_STATE_BY_ENTRY[teamEntry] : undefined}
       >
         <RootStack.Navigator screenOptions={{ header: (props) => <AppHeader {...props} /> }}>
-          {currentTeam && (
-            <RootStack.Group>
-              <RootStack.Screen
-                name="Home"
-                component={HomeTabs}
-                options={{ title: currentTeam.team.name }}
-              />
-              <RootStack.Screen
-                name="PlayerProfile"
-                component={PlayerProfileScreen}
-                options={{ title: getText('profile.title') }}
-              />
-            </RootStack.Group>
-          )}
-          {currentTeam && isStaffRole(currentTeam.viewer.role) && (
-            <RootStack.Group>
-              <RootStack.Screen
-                name="TeamCodes"
-                component={TeamCodesScreen}
-                options={{ title: getText('codes.title') }}
-              />
-              <RootStack.Screen
-                name="AwardPoints"
-                component={AwardPointsScreen}
-                options={{ title: getText('award.title') }}
-              />
-            </RootStack.Group>
-          )}
+          {currentTeam && renderMemberScreens(currentTeam.team.name)}
+          {role && isStaffRole(role) && renderStaffScreens()}
+          {role && isCoachRole(role) && renderCoachScreens()}
+          {role && isHeadCoachRole(role) && renderHeadCoachScreens()}
           {isSignedIn ? (
-            <RootStack.Group>
-              <RootStack.Screen
-                name="RoleChoice"
-                component={RoleChoiceScreen}
-                options={{ title: getText('common.appName') }}
-              />
-              <RootStack.Screen
-                name="CreateTeam"
-                component={CreateTeamScreen}
-                options={{ title: getText('createTeam.title') }}
-              />
-              <RootStack.Screen
-                name="JoinTeam"
-                component={JoinTeamScreen}
-                options={{ title: getText('joinTeam.title') }}
-              />
-            </RootStack.Group>
+            renderAccountScreens()
           ) : (
             <RootStack.Screen
               name="Welcome"
@@ -111,10 +64,6 @@ export function RootNavigator(): ReactElement {
               options={{ headerShown: false }}
             />
           )}
-          {isSignedIn && renderAwardingScreens(role)}
-          {isSignedIn && renderProgramScreens(role)}
-          {isSignedIn && renderRosterImportScreens(role)}
-          {isSignedIn && renderReportScreens(role)}
         </RootStack.Navigator>
         <ExternalNavigation />
       </NavigationContainer>

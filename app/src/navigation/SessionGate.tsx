@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { RootNavigator } from './RootNavigator';
 import { StartupScreen } from '../screens/onboarding/StartupScreen';
 import { DeletionScreen } from '../screens/settings/DeletionScreen';
-import { usePendingDeletion } from '../stores/program/useDeletion';
+import { usePendingDeletion } from '../stores/session/useDeletion';
 import { useSession } from '../stores/session/useSession';
 import { useTeamSelection } from '../stores/session/useTeamSelection';
 import { CurrentTeamContext } from '../stores/team/currentTeam';
 import { useTeamLoader } from '../stores/team/useTeamLoader';
-import { RootNavigator } from './RootNavigator';
 
 function TeamGate({ userId, teamId }: { userId: string; teamId: string }): ReactElement {
   const result = useTeamLoader(userId, teamId);

@@ -1,12 +1,12 @@
 import Papa from 'papaparse';
 
+import { buildAwardLogCsv, buildStandingsCsv } from './csvReports';
 import {
   createMemberEntry,
   createReportAward,
   createReportScope,
   deriveSeasonRecords,
 } from '../../../tests/support/reportFixtures';
-import { buildAwardLogCsv, buildStandingsCsv } from './csvReports';
 
 const PLAYERS = {
   ana: createMemberEntry('Ana Cruz', { jerseyNumber: '0' }),

@@ -1,12 +1,12 @@
 import { buildHandout } from '@varsity99/core';
 
+import { buildHandoutHtml } from './handoutHtml';
 import {
   createMemberEntry,
   createReportAward,
   createReportScope,
   deriveSeasonRecords,
 } from '../../../tests/support/reportFixtures';
-import { buildHandoutHtml } from './handoutHtml';
 
 const PLAYERS = {
   ana: createMemberEntry('Ana Cruz'),

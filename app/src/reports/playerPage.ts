@@ -12,8 +12,6 @@ import {
 
 import { categoryTints, goldCardColors } from '../../theme';
 import { getText } from '../translations';
-import { formatInitials, formatPlayerDetails, formatShortDate } from '../translations/formats';
-import { formatCount } from '../translations/numberFormats';
 import {
   renderBadge,
   renderBadgePanel,
@@ -23,6 +21,8 @@ import {
 } from './handoutParts';
 import { getGiverName } from './reportTexts';
 import { renderTrendChart } from './trendChart';
+import { formatInitials, formatPlayerDetails, formatShortDate } from '../translations/formats';
+import { formatCount } from '../translations/numberFormats';
 
 /** A longer note is set in smaller type. */
 const MAX_SHORT_NOTE_LENGTH = 110;

@@ -9,8 +9,6 @@ import {
 } from '@varsity99/core';
 
 import { getText } from '../translations';
-import { formatLongDate } from '../translations/formats';
-import { formatCount, formatPercent, formatPointCount } from '../translations/numberFormats';
 import {
   renderBadge,
   renderBadgePanel,
@@ -18,6 +16,8 @@ import {
   renderMetric,
   renderPage,
 } from './handoutParts';
+import { formatLongDate } from '../translations/formats';
+import { formatCount, formatPercent, formatPointCount } from '../translations/numberFormats';
 
 function renderTitle({ season, now }: Handout): Html {
   return renderHtml`

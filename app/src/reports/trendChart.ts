@@ -8,8 +8,8 @@ import {
 
 import { colors } from '../../theme';
 import { getText } from '../translations';
-import { formatIsoDate, formatShortDate } from '../translations/formats';
 import { getAccentColor } from './handoutParts';
+import { formatIsoDate, formatShortDate } from '../translations/formats';
 
 /** The chart shares its row with the badges, if the player has any. */
 const WIDTH_WITH_BADGES = 436;

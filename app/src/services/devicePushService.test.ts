@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { REQUEST_TIMEOUT_MS } from '../data/requests';
 import { createDevicePushService } from './devicePushService';
+import { REQUEST_TIMEOUT_MS } from '../data/requests';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },

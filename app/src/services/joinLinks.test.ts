@@ -1,5 +1,5 @@
-import appConfig from '../../app.json';
 import { createJoinLink, parseJoinLink } from './joinLinks';
+import appConfig from '../../app.json';
 
 test('a link uses the scheme that the app registers', () => {
   expect(createJoinLink('K7M2QX')).toBe(`${appConfig.expo.scheme}://join/K7M2QX`);

@@ -1,8 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
-import { createWorkbook, mockPickedFile } from '../../../tests/acceptance/support/filePicker';
 import { pickRosterFile } from './rosterFile';
+import { createWorkbook, mockPickedFile } from '../../../tests/acceptance/support/filePicker';
 
 jest.mock('expo-document-picker');
 jest.mock('expo-file-system', () => ({ File: jest.fn() }));

@@ -1,8 +1,8 @@
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { listCachedFiles, writePrintOutput } from '../../../tests/acceptance/support/shareSheet';
 import { shareFile } from './sharedFiles';
+import { listCachedFiles, writePrintOutput } from '../../../tests/acceptance/support/shareSheet';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

@@ -1,8 +1,8 @@
-import type { AppLinks } from '../../config';
-import type { FirebaseHandles } from '../data/firebaseHandles';
 import type { ConnectivityService } from './connectivity';
 import type { PhotoLibrary } from './devicePhotoLibrary';
 import type { PushService } from './pushService';
+import type { AppLinks } from '../../config';
+import type { FirebaseHandles } from '../data/firebaseHandles';
 
 /** What an entry point hands to `App`. */
 export interface Services {

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 
-import type { Services } from '../services/types';
 import { createDeviceStore, syncDeviceState } from './deviceStore';
+import type { Services } from '../services/types';
 import { createLiveStore } from './live/liveStore';
 import { syncNotifications } from './notifications/syncNotifications';
 import { createSessionStore } from './session/sessionStore';

@@ -1,8 +1,8 @@
 import { createContext, use } from 'react';
 import type { StoreApi } from 'zustand';
 
-import type { Services } from '../services/types';
 import type { DeviceState } from './deviceStore';
+import type { Services } from '../services/types';
 import type { LiveStore } from './live/liveStore';
 import type { SessionState } from './session/sessionStore';
 import type { ToastState } from './toastStore';

@@ -1,5 +1,5 @@
-import { eraseCache } from '../data/offlineCache';
 import { useStores } from './storesContext';
+import { eraseCache } from '../data/offlineCache';
 
 /** Returns a function that discards all loaded and saved data. The user stays signed in. */
 export function useCacheReset(): () => Promise<void> {

@@ -1,7 +1,7 @@
 import type { CallableName, CallableRequestData, CallableResult } from '@varsity99/core';
 
-import { invokeCallable } from '../data/requests';
 import { useServices } from './storesContext';
+import { invokeCallable } from '../data/requests';
 
 /** Returns a typed function that calls the Cloud Function `name`. Run it through `useAction`. */
 export function useCallable<N extends CallableName>(

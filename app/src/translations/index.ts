@@ -1,23 +1,7 @@
 import { LIMITS } from '@varsity99/core';
 import { I18n } from 'i18n-js';
 
-import awarding from './awarding.json';
-import competition from './competition.json';
-import base from './en.json';
-import phone from './phone.json';
-import program from './program.json';
-import reports from './reports.json';
-import rosterImport from './rosterImport.json';
-
-const en = {
-  ...base,
-  ...awarding,
-  ...competition,
-  ...phone,
-  ...program,
-  ...reports,
-  ...rosterImport,
-};
+import en from './en.json';
 
 /** The dotted paths of `T` that end at a text or at a set of plural forms. */
 type TextPath<T> = {

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import { LIMITS } from '../limits';
+import { computeNextOvrStep } from './nextOvrStep';
 import { CATEGORIES, mapCategories } from '../records/award';
 import { computeOvr } from '../scoring/ratings';
-import { computeNextOvrStep } from './nextOvrStep';
 
 const PROPERTY_OPTIONS = { seed: 99, numRuns: 3000 };
 

@@ -1,9 +1,4 @@
 import {
-  computeStatsAt,
-  createScoredAward,
-  parseInstant,
-} from '../../../tests/support/scoringFixtures';
-import {
   computeCategoryBalance,
   findUnderusedCategory,
   listExpiringStreaks,
@@ -11,6 +6,11 @@ import {
   summarizeSeason,
   summarizeWeek,
 } from './teamInsights';
+import {
+  computeStatsAt,
+  createScoredAward,
+  parseInstant,
+} from '../../../tests/support/scoringFixtures';
 
 const FRIDAY = '2026-10-09';
 

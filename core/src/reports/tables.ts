@@ -2,7 +2,7 @@ import type { Award } from '../records/award';
 import type { PlayerSeasonStats } from '../records/stats';
 import type { Member, Season, TeamRecord } from '../records/team';
 import { buildLeaderboard } from '../scoring/leaderboards';
-import { ZERO_STATS } from '../scoring/playerStats';
+import { attachStats } from '../scoring/playerStats';
 import { sortByCreation } from '../scoring/ratings';
 import { getCurrentStreak } from '../scoring/streaks';
 import { listSeasonPlayers, type RatedPlayer } from '../teams/members';
@@ -33,17 +33,6 @@ function isInScope({ membershipId }: ReportScope, player: Member): boolean {
 /** Lists the players that a report covers, by name. */
 export function listReportPlayers(scope: ReportScope): Member[] {
   return listSeasonPlayers(scope.team, scope.season).filter((player) => isInScope(scope, player));
-}
-
-export function attachStats(
-  players: readonly Member[],
-  seasonStats: readonly PlayerSeasonStats[],
-): RatedPlayer[] {
-  const statsById = new Map(seasonStats.map((stats) => [stats.membershipId, stats]));
-  return players.map((player) => ({
-    ...player,
-    stats: statsById.get(player.membershipId) ?? ZERO_STATS,
-  }));
 }
 
 /** Lists ranked players by rank, then unranked players by name. */

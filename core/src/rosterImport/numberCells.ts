@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { gradYearSchema, jerseyNumberSchema } from '../schemas/fields';
 import { computeGradYear, SENIOR_GRADE } from './schoolYear';
+import { gradYearSchema, jerseyNumberSchema } from '../schemas/fields';
 
 const CLASS_NAME_PATTERNS: [grade: number, pattern: RegExp][] = [
   [9, /^(fr|frosh|fresh(m[ae]n)?)\.?$/i],

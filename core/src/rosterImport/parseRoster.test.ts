@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 
 import { LIMITS } from '../limits';
-import { displayNameSchema } from '../schemas/fields';
 import {
   decodeRosterBytes,
   findRosterSheet,
   parseRosterRows,
   parseRosterText,
 } from './parseRoster';
+import { displayNameSchema } from '../schemas/fields';
 
 const OPTIONS = { schoolEndYear: 2027 };
 const JOHN = ['John Smith', '7', 2028];

@@ -2,7 +2,6 @@
 import * as v from 'valibot';
 
 import { LIMITS } from '../limits';
-import { CODE_TYPES, STAFF_ROLES, TIERS } from '../records/team';
 import {
   dateSchema,
   displayNameSchema,
@@ -16,6 +15,7 @@ import {
   teamNameSchema,
   timeZoneSchema,
 } from './fields';
+import { CODE_TYPES, STAFF_ROLES, TIERS } from '../records/team';
 
 const idListSchema = v.pipe(v.array(idSchema), v.maxLength(LIMITS.maxPlayerCount));
 const userIdSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,128}$/));

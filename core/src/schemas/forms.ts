@@ -2,7 +2,6 @@
 import * as v from 'valibot';
 
 import { LIMITS } from '../limits';
-import { STAFF_ROLES } from '../records/team';
 import {
   categorySchema,
   displayNameSchema,
@@ -14,6 +13,7 @@ import {
   sportSchema,
   teamNameSchema,
 } from './fields';
+import { STAFF_ROLES } from '../records/team';
 
 const optionalTextSchema = v.pipe(
   v.string(),

@@ -1,5 +1,5 @@
-import type { PlayerStats } from '../records/stats';
 import { listDates, shiftDate } from './calendar';
+import type { PlayerStats } from '../records/stats';
 
 /**
  * Encodes ascending `awardDates` as one character per date from the first to the last: 1 with an

@@ -1,5 +1,5 @@
-import { BADGE_CODES, type BadgeCode, type PlayerStats } from '../records/stats';
 import { getCurrentStreak } from './streaks';
+import { BADGE_CODES, type BadgeCode, type PlayerStats } from '../records/stats';
 
 export interface BadgeRule {
   metric: 'streak' | 'ovr';

@@ -1,11 +1,11 @@
+import { buildLeaderboard } from './leaderboards';
+import { ZERO_STATS } from './playerStats';
 import {
   computeStatsAt,
   createScoredAward,
   parseInstant,
 } from '../../../tests/support/scoringFixtures';
 import { listActivePlayers } from '../teams/members';
-import { buildLeaderboard } from './leaderboards';
-import { ZERO_STATS } from './playerStats';
 
 const SUNDAY = '2027-01-03';
 

@@ -1,5 +1,5 @@
-import { createScoredAward, SCORING_SETTINGS } from '../../../tests/support/scoringFixtures';
 import { computeOvrByDate } from './ovrHistory';
+import { createScoredAward, SCORING_SETTINGS } from '../../../tests/support/scoringFixtures';
 
 test('case 7: a revoked award leaves the trend on its date and on later dates', () => {
   const [tuesday, wednesday, thursday] = ['2026-11-03', '2026-11-04', '2026-11-05'].map((date) =>

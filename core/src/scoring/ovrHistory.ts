@@ -1,7 +1,7 @@
-import { mapCategories, type ScoredAward } from '../records/award';
-import type { ScoringSettings } from '../records/team';
 import { getTeamDate } from './calendar';
 import { computeOvr, sortByCreation } from './ratings';
+import { mapCategories, type ScoredAward } from '../records/award';
+import type { ScoringSettings } from '../records/team';
 
 /** Returns the closing OVR of each team date on which OVR changed. */
 export function computeOvrByDate(

@@ -1,9 +1,9 @@
+import { getDayPoints, getWeekOvrGain } from './periods';
 import {
   computeStatsAt,
   createScoredAward,
   parseInstant,
 } from '../../../tests/support/scoringFixtures';
-import { getDayPoints, getWeekOvrGain } from './periods';
 
 test('case 2: the week starts at local midnight after daylight time ends', () => {
   const settings = { timeZone: 'America/New_York' };

@@ -1,10 +1,10 @@
 import { daysInWeek } from 'date-fns/constants';
 
+import { getDayEnd, getDayStart, getTeamDate, getWeekStartDate, shiftDate } from './calendar';
+import { computeRatingStats } from './ratings';
 import type { ScoredAward } from '../records/award';
 import type { PeriodStats, PlayerStats } from '../records/stats';
 import type { ScoringSettings } from '../records/team';
-import { getDayEnd, getDayStart, getTeamDate, getWeekStartDate, shiftDate } from './calendar';
-import { computeRatingStats } from './ratings';
 
 export function sumPoints(awards: readonly Pick<ScoredAward, 'points'>[]): number {
   return awards.reduce((sum, award) => sum + award.points, 0);

@@ -7,9 +7,9 @@ import {
   SCORING_SETTINGS,
 } from '../../../tests/support/scoringFixtures';
 import { LIMITS } from '../limits';
-import { CATEGORIES } from '../records/award';
 import { computeOvrByDate } from './ovrHistory';
 import { computeCategoryRating, computeOvr } from './ratings';
+import { CATEGORIES } from '../records/award';
 
 const TODAY = '2026-11-06';
 const HOUR_MS = 3_600_000;

@@ -1,12 +1,13 @@
 import { LIMITS } from '../limits';
-import type { ScoredAward } from '../records/award';
-import type { PlayerStats, StatsWithBadges } from '../records/stats';
-import type { ScoringSettings } from '../records/team';
 import { encodeAwardDates } from './awardDates';
 import { getTeamDate } from './calendar';
 import { computePeriodStats } from './periods';
 import { computeRatingStats, DEFAULT_RATING_SCALE, sortByCreation } from './ratings';
 import { computeStreakStats, NO_STREAK } from './streaks';
+import type { ScoredAward } from '../records/award';
+import type { PlayerSeasonStats, PlayerStats, StatsWithBadges } from '../records/stats';
+import type { Member, ScoringSettings } from '../records/team';
+import type { RatedPlayer } from '../teams/members';
 
 /** The stats of a player who has no stats document. */
 export const ZERO_STATS: StatsWithBadges = {
@@ -24,6 +25,17 @@ export const ZERO_STATS: StatsWithBadges = {
   lastIndividualAwardAt: null,
   badgeCodes: [],
 };
+
+export function attachStats(
+  players: readonly Member[],
+  seasonStats: readonly PlayerSeasonStats[],
+): RatedPlayer[] {
+  const statsById = new Map(seasonStats.map((stats) => [stats.membershipId, stats]));
+  return players.map((player) => ({
+    ...player,
+    stats: statsById.get(player.membershipId) ?? ZERO_STATS,
+  }));
+}
 
 export function isIndividualAward(award: Pick<ScoredAward, 'batchSize'>): boolean {
   return award.batchSize <= LIMITS.maxIndividualBatchSize;

@@ -1,10 +1,10 @@
+import { getBadgeProgress, listQualifiedBadges } from './badges';
+import { getCurrentStreak } from './streaks';
 import {
   computeStatsAt,
   createScoredAward,
   parseInstant,
 } from '../../../tests/support/scoringFixtures';
-import { getBadgeProgress, listQualifiedBadges } from './badges';
-import { getCurrentStreak } from './streaks';
 
 /** November 2, 2026 is a Monday. */
 function createNovemberAwards(daysOfMonth) {

@@ -1,6 +1,6 @@
+import { getDayEnd, getDayStart, getNextSchoolDay, isSchoolDay } from './calendar';
 import type { StreakStats } from '../records/stats';
 import type { ScoringSettings } from '../records/team';
-import { getDayEnd, getDayStart, getNextSchoolDay, isSchoolDay } from './calendar';
 
 export const NO_STREAK: StreakStats = {
   currentStreak: 0,

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
+import { previewNewBadges } from './badgePreview';
 import { computeStatsAt, createScoredAward } from '../../../tests/support/scoringFixtures';
 import { CATEGORIES } from '../records/award';
 import { BADGE_CODES } from '../records/stats';
 import { listQualifiedBadges } from '../scoring/badges';
 import { listDates } from '../scoring/calendar';
 import { ZERO_STATS } from '../scoring/playerStats';
-import { previewNewBadges } from './badgePreview';
 
 const TODAY = '2026-11-30';
 const DATES = listDates({ startDate: '2026-10-05', endDate: '2026-11-25' });

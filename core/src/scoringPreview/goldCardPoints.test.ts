@@ -1,5 +1,5 @@
-import { computeOvr } from '../scoring/ratings';
 import { computeGoldCardPoints } from './goldCardPoints';
+import { computeOvr } from '../scoring/ratings';
 
 test.each([
   [10, 85, 95],

@@ -1,4 +1,3 @@
-import { CATEGORIES } from '../records/award';
 import {
   canRevokeAward,
   hasCompetitionFeatures,
@@ -8,6 +7,7 @@ import {
   isStaffRole,
   listAwardableCategories,
 } from './permissions';
+import { CATEGORIES } from '../records/award';
 
 const ROLES = ['head', 'assistant', 'teacher', 'player'];
 

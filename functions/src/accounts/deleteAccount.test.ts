@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getSeasonPath } from '@varsity99/core';
 
+import { handleDeleteAccount } from './deleteAccount';
 import {
   deliverAwardEvent,
   giveAwards,
@@ -29,7 +30,6 @@ import {
 import { handleJoinTeam } from '../members/joinTeam';
 import { handleCreateTeam } from '../teams/createTeam';
 import { handleTransferTeamOwnership } from '../teams/transferTeamOwnership';
-import { handleDeleteAccount } from './deleteAccount';
 
 const backend = createBackend();
 const deleteAccount = backend.bindCallable('deleteAccount', handleDeleteAccount);

@@ -1,16 +1,16 @@
 import { getRootPath, getSeasonPath, getTeamPath, type Membership } from '@varsity99/core';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { withdrawClaimRequest } from '../members/claimRequests';
-import { detachMembership, getMembershipReference } from '../members/memberships';
+import { getAccountLimitsReference } from './accountLimits';
+import { deleteInPages } from './deleteInPages';
+import { deletePlayerSeasonData, removeFromGroups } from './deletePlayerData';
 import { requireNonOwner } from '../common/authorization';
 import type { CallContext } from '../common/callable';
 import { getCollection, getCollectionGroup } from '../common/collections';
 import { hasErrorCode } from '../common/errors';
+import { withdrawClaimRequest } from '../members/claimRequests';
+import { detachMembership, getMembershipReference } from '../members/memberships';
 import { commitTeamChange, ignoreMissingTeam } from '../teams/teamChange';
-import { getAccountLimitsReference } from './accountLimits';
-import { deleteInPages } from './deleteInPages';
-import { deletePlayerSeasonData, removeFromGroups } from './deletePlayerData';
 
 /** Lists the caller's active, removed and detached memberships in all teams. */
 async function listMemberships({ db, userId }: CallContext): Promise<Membership[]> {

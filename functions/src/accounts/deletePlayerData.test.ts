@@ -1,5 +1,6 @@
 import { getSeasonPath, getTeamPath, listActivePlayers } from '@varsity99/core';
 
+import { handleDeleteAccount } from './deleteAccount';
 import {
   deliverAwardEvent,
   giveAwards,
@@ -15,7 +16,6 @@ import {
   createTestTeam,
   readTeam,
 } from '../../../tests/support/teamFixtures';
-import { handleDeleteAccount } from './deleteAccount';
 
 const backend = createBackend();
 const deleteAccount = backend.bindCallable('deleteAccount', handleDeleteAccount);

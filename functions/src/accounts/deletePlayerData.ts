@@ -7,6 +7,7 @@ import {
 } from '@varsity99/core';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
+import { deleteInPages } from './deleteInPages';
 import {
   getPostReference,
   hasBatchPost,
@@ -15,7 +16,6 @@ import {
 } from '../awards/awardPosts';
 import { getCollection, getSettingsReference } from '../common/collections';
 import { getLedgerReference } from '../stats/ledger';
-import { deleteInPages } from './deleteInPages';
 
 /** Firestore's limit on the values of an `in` filter. */
 const MAX_IN_FILTER_SIZE = 30;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { revokeAwardsOfGiver } from './revocations';
 import { readRevocationTimes, writeAwards } from '../../../tests/support/awardFixtures';
 import { createBackend } from '../../../tests/support/backend';
 import {
@@ -7,7 +8,6 @@ import {
   createTeamWithPlayer,
   SEASON_START,
 } from '../../../tests/support/seasonFixtures';
-import { revokeAwardsOfGiver } from './revocations';
 
 const backend = createBackend();
 let team;

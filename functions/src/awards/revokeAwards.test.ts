@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getSeasonPath } from '@varsity99/core';
 
+import { handleRevokeAwards } from './revokeAwards';
 import { readRevocationTimes, writeAwards } from '../../../tests/support/awardFixtures';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testRefusedCallers } from '../../../tests/support/callableTests';
@@ -10,7 +11,6 @@ import {
   createTeamWithPlayer,
   SEASON_START,
 } from '../../../tests/support/seasonFixtures';
-import { handleRevokeAwards } from './revokeAwards';
 
 const backend = createBackend();
 let team;

@@ -1,9 +1,9 @@
 import { getSeasonPath, type CallableInput } from '@varsity99/core';
 
-import type { CallContext } from '../common/callable';
-import { getCollection } from '../common/collections';
 import { requireActiveSeason, runHeadCoachTransaction } from './headCoachTransaction';
 import { writeRevocations } from './revocations';
+import type { CallContext } from '../common/callable';
+import { getCollection } from '../common/collections';
 
 /** Skips an id whose award is already revoked, or was deleted with its player's account. */
 export function handleRevokeAwards(

@@ -1,12 +1,12 @@
 import { getSeasonPath, type Award, type SeasonKey } from '@varsity99/core';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { hasBatchPost, syncBatchPost, syncIndividualPost } from './awardPosts';
+import { getCollection } from '../common/collections';
 import { correctStoredScores } from '../leaderboards/correctStoredScores';
 import { runSeasonTransaction, type SeasonContext } from '../seasons/seasonTransaction';
-import { getCollection } from '../common/collections';
 import { createLedgerEntry, parseLedgerAwards, readLedger } from '../stats/ledger';
 import { writePlayerStats } from '../stats/writePlayerStats';
-import { hasBatchPost, syncBatchPost, syncIndividualPost } from './awardPosts';
 
 export interface AwardKey extends SeasonKey {
   awardId: string;

@@ -1,9 +1,9 @@
 import { getRootPath } from '@varsity99/core';
 
+import { handleRegenerateCodes } from './regenerateCodes';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testInvalidInputs, testRefusedCallers } from '../../../tests/support/callableTests';
 import { addMember, createTestTeam, readMember } from '../../../tests/support/teamFixtures';
-import { handleRegenerateCodes } from './regenerateCodes';
 
 const backend = createBackend();
 const regenerateCodes = backend.bindCallable('regenerateCodes', handleRegenerateCodes);

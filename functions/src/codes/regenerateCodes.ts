@@ -5,11 +5,11 @@ import {
   type CallableResult,
 } from '@varsity99/core';
 
+import { readJoinCode, writeNewJoinCode } from './joinCodes';
 import { requireCaller } from '../common/authorization';
 import type { CallContext } from '../common/callable';
 import { getCollection } from '../common/collections';
 import { commitTeamChange } from '../teams/teamChange';
-import { readJoinCode, writeNewJoinCode } from './joinCodes';
 
 export async function handleRegenerateCodes(
   { db, userId, now }: CallContext,

@@ -1,7 +1,7 @@
+import { handleRegenerateCodes } from './regenerateCodes';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { createTestTeam } from '../../../tests/support/teamFixtures';
 import { handleJoinTeam } from '../members/joinTeam';
-import { handleRegenerateCodes } from './regenerateCodes';
 
 const backend = createBackend();
 const joinTeam = backend.bindCallable('joinTeam', handleJoinTeam);

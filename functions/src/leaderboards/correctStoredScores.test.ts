@@ -1,5 +1,6 @@
-import { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
+import { Transaction } from 'firebase-admin/firestore';
 
+import { storeSeasonLeaderboards } from './storeSeasonLeaderboards';
 import {
   deliverAwardEvent,
   deliverAwardEventsConcurrently,
@@ -19,8 +20,8 @@ import {
   readPointsByLeaderboardId,
   SEASON_START,
 } from '../../../tests/support/seasonFixtures';
+import { countServerOperations } from '../../../tests/support/serverOperations';
 import { addUnclaimedPlayers } from '../../../tests/support/teamFixtures';
-import { storeSeasonLeaderboards } from './storeSeasonLeaderboards';
 
 const SUNDAY_NOON = Date.parse('2026-10-11T17:00Z');
 const MONDAY_NOON = Date.parse('2026-10-12T17:00Z');
@@ -60,14 +61,7 @@ async function listRowCounts() {
 }
 
 async function countDocumentReads(operation) {
-  const spies = [Transaction, DocumentReference, Query].map(({ prototype }) =>
-    jest.spyOn(prototype, 'get'),
-  );
-  await operation();
-  const snapshots = await Promise.all(
-    spies.flatMap((spy) => spy.mock.results.map(({ value }) => value)),
-  );
-  return snapshots.reduce((readCount, snapshot) => readCount + (snapshot.size || 1), 0);
+  return (await countServerOperations(operation)).readCount;
 }
 
 test("a revoke corrects the value and time of that player's rows only", async () => {

@@ -1,13 +1,13 @@
 import { getSeasonPath, getTeamDate, type Award, type ScoredAward } from '@varsity99/core';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import type { SeasonContext } from '../seasons/seasonTransaction';
-import { getCollection } from '../common/collections';
 import {
   computePeriodScore,
   listPeriodsOfDate,
   type LeaderboardPeriod,
 } from './leaderboardPeriods';
+import { getCollection } from '../common/collections';
+import type { SeasonContext } from '../seasons/seasonTransaction';
 
 function isPeriodStored({ season, now }: SeasonContext, { endsAt }: LeaderboardPeriod): boolean {
   return season.nextRolloverAt === null ? endsAt <= now : endsAt < season.nextRolloverAt;

@@ -1,6 +1,7 @@
 import { getSeasonPath } from '@varsity99/core';
 import * as logger from 'firebase-functions/logger';
 
+import { storeFinalLeaderboards } from './storeFinalLeaderboards';
 import { giveAwards, giveAwardsAt } from '../../../tests/support/awardFixtures';
 import { createBackend } from '../../../tests/support/backend';
 import {
@@ -13,7 +14,6 @@ import {
 } from '../../../tests/support/seasonFixtures';
 import { addUnclaimedPlayers, markRemoved } from '../../../tests/support/teamFixtures';
 import { getLedgerReference } from '../stats/ledger';
-import { storeFinalLeaderboards } from './storeFinalLeaderboards';
 
 jest.mock('firebase-functions/logger');
 

@@ -2,8 +2,8 @@ import type { Season } from '@varsity99/core';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
-import { getCollectionGroup } from '../common/collections';
 import { storeSeasonLeaderboards } from './storeSeasonLeaderboards';
+import { getCollectionGroup } from '../common/collections';
 
 /** The seasons of a page run concurrently, each with all its ledgers in memory. */
 const PAGE_SIZE = 10;

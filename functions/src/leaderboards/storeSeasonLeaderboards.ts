@@ -10,17 +10,17 @@ import {
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 
 import {
-  getSeasonReference,
-  runSeasonTransaction,
-  type SeasonContext,
-} from '../seasons/seasonTransaction';
-import { getCollection } from '../common/collections';
-import { parseLedgerAwards } from '../stats/ledger';
-import {
   computePeriodScore,
   listPeriodsOfDate,
   type LeaderboardPeriod,
 } from './leaderboardPeriods';
+import { getCollection } from '../common/collections';
+import {
+  getSeasonReference,
+  runSeasonTransaction,
+  type SeasonContext,
+} from '../seasons/seasonTransaction';
+import { parseLedgerAwards } from '../stats/ledger';
 
 /** Keeps a long catch-up under Firestore's 10 MiB limit on a commit. */
 const MAX_DAYS_PER_COMMIT = 60;

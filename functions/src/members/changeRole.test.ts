@@ -1,3 +1,4 @@
+import { handleChangeRole } from './changeRole';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testInvalidInputs, testRefusedCallers } from '../../../tests/support/callableTests';
 import {
@@ -6,7 +7,6 @@ import {
   markRemoved,
   readMember,
 } from '../../../tests/support/teamFixtures';
-import { handleChangeRole } from './changeRole';
 
 const backend = createBackend();
 const changeRole = backend.bindCallable('changeRole', handleChangeRole);

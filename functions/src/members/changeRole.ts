@@ -1,10 +1,10 @@
 import { isHeadCoachRole, STAFF_ROLES, type CallableInput } from '@varsity99/core';
 
+import { readActiveMembership, writeMembership } from './memberships';
 import { requireCaller } from '../common/authorization';
 import type { CallContext } from '../common/callable';
 import { createRefusal } from '../common/errors';
 import { commitTeamChange } from '../teams/teamChange';
-import { readActiveMembership, writeMembership } from './memberships';
 
 /** Switches a staff member between assistant and teacher. */
 export function handleChangeRole(

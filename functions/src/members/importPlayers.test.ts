@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { listUnclaimedPlayers } from '@varsity99/core';
 
+import { handleImportPlayers } from './importPlayers';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testRefusedCallers } from '../../../tests/support/callableTests';
 import { interruptAfterWrites } from '../../../tests/support/deletionFixtures';
@@ -13,7 +14,6 @@ import {
   readTeam,
 } from '../../../tests/support/teamFixtures';
 import { handleDeleteAccount } from '../accounts/deleteAccount';
-import { handleImportPlayers } from './importPlayers';
 
 const backend = createBackend();
 const importPlayers = backend.bindCallable('importPlayers', handleImportPlayers);

@@ -1,10 +1,10 @@
 import { isCoachRole, type CallableInput } from '@varsity99/core';
 
+import { getMembershipReference, requireOpenSlots, writeNewMembership } from './memberships';
 import { requireCaller } from '../common/authorization';
 import type { CallContext } from '../common/callable';
 import { createRefusal } from '../common/errors';
 import { commitTeamChange } from '../teams/teamChange';
-import { getMembershipReference, requireOpenSlots, writeNewMembership } from './memberships';
 
 /** Adds players without accounts, all or none. It skips each `membershipId` that already exists. */
 export async function handleImportPlayers(

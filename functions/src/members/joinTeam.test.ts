@@ -1,5 +1,6 @@
 import { getTeamPath, LIMITS, listActivePlayers, listActiveStaff } from '@varsity99/core';
 
+import { handleJoinTeam } from './joinTeam';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testInvalidInputs } from '../../../tests/support/callableTests';
 import {
@@ -10,7 +11,6 @@ import {
   readMember,
   readTeam,
 } from '../../../tests/support/teamFixtures';
-import { handleJoinTeam } from './joinTeam';
 
 const backend = createBackend();
 const joinTeam = backend.bindCallable('joinTeam', handleJoinTeam);

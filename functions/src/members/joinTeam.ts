@@ -13,13 +13,13 @@ import {
   type TeamRecord,
 } from '@varsity99/core';
 
+import { getClaimRequestReference } from './claimRequests';
+import { reactivateMembership, requireOpenSlots, writeNewMembership } from './memberships';
 import { requireCurrentJoinCode, verifyJoinCode } from '../codes/verifyJoinCode';
 import { requireExistingAccount } from '../common/authorization';
 import type { CallContext } from '../common/callable';
 import { createRefusal } from '../common/errors';
 import { commitTeamChange, type TeamChange } from '../teams/teamChange';
-import { getClaimRequestReference } from './claimRequests';
-import { reactivateMembership, requireOpenSlots, writeNewMembership } from './memberships';
 
 type Input = CallableInput<'joinTeam'>;
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { handleLeaveTeam } from './leaveTeam';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testInvalidInputs } from '../../../tests/support/callableTests';
 import {
@@ -11,7 +12,6 @@ import {
   readMember,
   readTeam,
 } from '../../../tests/support/teamFixtures';
-import { handleLeaveTeam } from './leaveTeam';
 
 const backend = createBackend();
 const leaveTeam = backend.bindCallable('leaveTeam', handleLeaveTeam);

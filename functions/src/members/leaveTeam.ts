@@ -1,11 +1,11 @@
 import { findMemberByUserId, type CallableInput } from '@varsity99/core';
 
+import { withdrawClaimRequest } from './claimRequests';
+import { LEFT_STATUS, readMembership, writeMembership } from './memberships';
 import { requireNonOwner } from '../common/authorization';
 import type { CallContext } from '../common/callable';
 import { getTeamReference } from '../common/collections';
 import { commitTeamChange } from '../teams/teamChange';
-import { withdrawClaimRequest } from './claimRequests';
-import { LEFT_STATUS, readMembership, writeMembership } from './memberships';
 
 /** Ends the caller's claim request or active membership. With neither, it writes nothing. */
 export async function handleLeaveTeam(

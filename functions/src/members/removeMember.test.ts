@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getSeasonPath } from '@varsity99/core';
 
+import { handleRemoveMember } from './removeMember';
 import { writeAwards } from '../../../tests/support/awardFixtures';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testInvalidInputs, testRefusedCallers } from '../../../tests/support/callableTests';
@@ -13,7 +14,6 @@ import {
   markRemoved,
   readMember,
 } from '../../../tests/support/teamFixtures';
-import { handleRemoveMember } from './removeMember';
 
 const backend = createBackend();
 const removeMember = backend.bindCallable('removeMember', handleRemoveMember);

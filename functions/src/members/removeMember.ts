@@ -1,10 +1,10 @@
 import { isHeadCoachRole, type CallableInput } from '@varsity99/core';
 
+import { readMembership, REMOVED_STATUS, writeMembership } from './memberships';
 import { revokeAwardsOfGiver } from '../awards/revocations';
 import { requireCaller, requireNonOwner } from '../common/authorization';
 import type { CallContext } from '../common/callable';
 import { commitTeamChange } from '../teams/teamChange';
-import { readMembership, REMOVED_STATUS, writeMembership } from './memberships';
 
 /** Removes an active member, or prevents one who left from rejoining. */
 export async function handleRemoveMember(

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { getTeamPath, LIMITS } from '@varsity99/core';
 
+import { handleImportPlayers } from './importPlayers';
+import { handleResolveClaimRequests } from './resolveClaimRequests';
 import { giveAwards, readStats } from '../../../tests/support/awardFixtures';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testInvalidInputs, testRefusedCallers } from '../../../tests/support/callableTests';
@@ -15,8 +17,6 @@ import {
   readMember,
   readTeam,
 } from '../../../tests/support/teamFixtures';
-import { handleImportPlayers } from './importPlayers';
-import { handleResolveClaimRequests } from './resolveClaimRequests';
 
 const backend = createBackend();
 const resolveClaimRequests = backend.bindCallable(

@@ -2,11 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { getTeamPath, isCoachRole, type CallableInput, type ClaimRequest } from '@varsity99/core';
 
-import { requireCaller } from '../common/authorization';
-import type { CallContext } from '../common/callable';
-import { getCollection } from '../common/collections';
-import { createRefusal } from '../common/errors';
-import { commitTeamChange, type TeamChange } from '../teams/teamChange';
 import { getClaimRequestReference } from './claimRequests';
 import {
   readActiveMembership,
@@ -14,6 +9,11 @@ import {
   writeMembership,
   writeNewMembership,
 } from './memberships';
+import { requireCaller } from '../common/authorization';
+import type { CallContext } from '../common/callable';
+import { getCollection } from '../common/collections';
+import { createRefusal } from '../common/errors';
+import { commitTeamChange, type TeamChange } from '../teams/teamChange';
 
 type Input = CallableInput<'resolveClaimRequests'>;
 type Decision = Input['decisions'][number];

@@ -1,5 +1,6 @@
 import { LIMITS, listActivePlayers } from '@varsity99/core';
 
+import { handleRestoreMember } from './restoreMember';
 import { giveAwards, readStats } from '../../../tests/support/awardFixtures';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testInvalidInputs, testRefusedCallers } from '../../../tests/support/callableTests';
@@ -13,7 +14,6 @@ import {
   readTeam,
 } from '../../../tests/support/teamFixtures';
 import { handleDeleteAccount } from '../accounts/deleteAccount';
-import { handleRestoreMember } from './restoreMember';
 
 const backend = createBackend();
 const restoreMember = backend.bindCallable('restoreMember', handleRestoreMember);

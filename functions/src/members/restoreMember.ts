@@ -1,9 +1,9 @@
 import { isHeadCoachRole, type CallableInput } from '@varsity99/core';
 
+import { reactivateMembership } from './memberships';
 import { requireCaller } from '../common/authorization';
 import type { CallContext } from '../common/callable';
 import { commitTeamChange } from '../teams/teamChange';
-import { reactivateMembership } from './memberships';
 
 export function handleRestoreMember(
   { db, userId }: CallContext,

@@ -1,7 +1,7 @@
+import { handleUpdateMember } from './updateMember';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testInvalidInputs, testRefusedCallers } from '../../../tests/support/callableTests';
 import { addMember, createTestTeam, readMember } from '../../../tests/support/teamFixtures';
-import { handleUpdateMember } from './updateMember';
 
 const backend = createBackend();
 const updateMember = backend.bindCallable('updateMember', handleUpdateMember);

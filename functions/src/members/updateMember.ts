@@ -1,10 +1,10 @@
 import { isCoachRole, isStaffRole, type CallableInput } from '@varsity99/core';
 
+import { readMembership, writeMembership } from './memberships';
 import { requireCaller } from '../common/authorization';
 import type { CallContext } from '../common/callable';
 import { createRefusal } from '../common/errors';
 import { commitTeamChange } from '../teams/teamChange';
-import { readMembership, writeMembership } from './memberships';
 
 /** A coach edits a player's details, or a staff member edits their own name. */
 export function handleUpdateMember(

@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { getReactionId, getSeasonPath } from '@varsity99/core';
 import { DocumentReference } from 'firebase-admin/firestore';
 
+import { syncReactionCount } from './syncReactionCount';
 import { giveAwards, listPosts, revokeAward } from '../../../tests/support/awardFixtures';
 import { createBackend } from '../../../tests/support/backend';
 import { createTeamWithPlayer } from '../../../tests/support/seasonFixtures';
 import { getCollection } from '../common/collections';
-import { syncReactionCount } from './syncReactionCount';
 
 const backend = createBackend();
 let team;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getSeasonPath, getTeamPath } from '@varsity99/core';
 
+import { handleResolvePostReport } from './resolvePostReport';
 import { giveAwards, readRevocationTimes } from '../../../tests/support/awardFixtures';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testRefusedCallers } from '../../../tests/support/callableTests';
@@ -12,7 +13,6 @@ import {
 } from '../../../tests/support/seasonFixtures';
 import { addUnclaimedPlayers } from '../../../tests/support/teamFixtures';
 import { getCollection } from '../common/collections';
-import { handleResolvePostReport } from './resolvePostReport';
 
 const backend = createBackend();
 let team;

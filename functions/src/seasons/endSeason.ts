@@ -6,13 +6,13 @@ import {
 } from '@varsity99/core';
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { storeSeasonLeaderboards } from '../leaderboards/storeSeasonLeaderboards';
+import { getSeasonReference } from './seasonTransaction';
 import { requireCaller } from '../common/authorization';
 import type { CallContext } from '../common/callable';
 import { createRefusal } from '../common/errors';
+import { storeSeasonLeaderboards } from '../leaderboards/storeSeasonLeaderboards';
 import { recomputeSeasonStats } from '../stats/recomputeSeasonStats';
 import { commitTeamChange } from '../teams/teamChange';
-import { getSeasonReference } from './seasonTransaction';
 
 export function handleEndSeason(
   { db, userId, now }: CallContext,

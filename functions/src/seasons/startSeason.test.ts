@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getTeamPath } from '@varsity99/core';
 
+import { handleStartSeason } from './startSeason';
 import { giveAwards, readStats } from '../../../tests/support/awardFixtures';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testInvalidInputs, testRefusedCallers } from '../../../tests/support/callableTests';
@@ -12,7 +13,6 @@ import {
   SEASON_START,
 } from '../../../tests/support/seasonFixtures';
 import { addUnclaimedPlayers, readTeam } from '../../../tests/support/teamFixtures';
-import { handleStartSeason } from './startSeason';
 
 const backend = createBackend();
 let team;

@@ -1,12 +1,12 @@
 import { findMember, isHeadCoachRole, type CallableInput } from '@varsity99/core';
 
-import { readMembership, REMOVED_STATUS, writeMembership } from '../members/memberships';
+import { getSeasonReference } from './seasonTransaction';
+import { writeNewSeason } from './writeNewSeason';
 import { requireCaller } from '../common/authorization';
 import type { CallContext } from '../common/callable';
 import { createRefusal } from '../common/errors';
+import { readMembership, REMOVED_STATUS, writeMembership } from '../members/memberships';
 import { commitTeamChange, type TeamChange } from '../teams/teamChange';
-import { getSeasonReference } from './seasonTransaction';
-import { writeNewSeason } from './writeNewSeason';
 
 /** Skips an unknown `membershipId`: the player may have deleted their account meanwhile. */
 async function removeGraduate(change: TeamChange, membershipId: string): Promise<void> {

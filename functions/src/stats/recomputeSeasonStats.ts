@@ -1,10 +1,10 @@
 import { getSeasonPath, type SeasonKey } from '@varsity99/core';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { runSeasonTransaction } from '../seasons/seasonTransaction';
-import { getCollection } from '../common/collections';
 import { parseLedgerAwards, readLedger } from './ledger';
 import { writePlayerStats } from './writePlayerStats';
+import { getCollection } from '../common/collections';
+import { runSeasonTransaction } from '../seasons/seasonTransaction';
 
 const CONCURRENT_PLAYER_COUNT = 15;
 

@@ -1,5 +1,6 @@
 import { CATEGORIES, getSeasonPath } from '@varsity99/core';
 
+import { handleUpdateScoringSettings } from './updateScoringSettings';
 import {
   deliverAwardEventsConcurrently,
   giveAwards,
@@ -21,7 +22,6 @@ import {
 } from '../../../tests/support/seasonFixtures';
 import { addUnclaimedPlayers, markRemoved, readTeam } from '../../../tests/support/teamFixtures';
 import { storeSeasonLeaderboards } from '../leaderboards/storeSeasonLeaderboards';
-import { handleUpdateScoringSettings } from './updateScoringSettings';
 
 const backend = createBackend();
 let team;

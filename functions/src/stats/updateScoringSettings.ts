@@ -9,13 +9,13 @@ import {
 } from '@varsity99/core';
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { storeSeasonLeaderboards } from '../leaderboards/storeSeasonLeaderboards';
-import { getSeasonReference } from '../seasons/seasonTransaction';
+import { recomputeSeasonStats } from './recomputeSeasonStats';
 import { requireCaller } from '../common/authorization';
 import type { CallContext } from '../common/callable';
 import { getCollection } from '../common/collections';
+import { storeSeasonLeaderboards } from '../leaderboards/storeSeasonLeaderboards';
+import { getSeasonReference } from '../seasons/seasonTransaction';
 import { commitTeamChange, type TeamChange } from '../teams/teamChange';
-import { recomputeSeasonStats } from './recomputeSeasonStats';
 
 /** Deletes the stored boards and rewinds `nextRolloverAt`, so that they are rebuilt in `timeZone`. */
 async function resetLeaderboards(

@@ -7,9 +7,9 @@ import {
   type BadgeCode,
 } from '@varsity99/core';
 
-import type { SeasonContext } from '../seasons/seasonTransaction';
-import { getCollection } from '../common/collections';
 import { getLedgerReference, type AwardsById, type VersionedLedger } from './ledger';
+import { getCollection } from '../common/collections';
+import type { SeasonContext } from '../seasons/seasonTransaction';
 
 export type StatsContext = Omit<SeasonContext, 'team' | 'season'>;
 

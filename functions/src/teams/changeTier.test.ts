@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { handleChangeTier } from './changeTier';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testInvalidInputs, testRefusedCallers } from '../../../tests/support/callableTests';
 import { createTestTeam, readTeam } from '../../../tests/support/teamFixtures';
-import { handleChangeTier } from './changeTier';
 
 const backend = createBackend();
 const changeTier = backend.bindCallable('changeTier', handleChangeTier);

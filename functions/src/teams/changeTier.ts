@@ -1,8 +1,8 @@
 import { isHeadCoachRole, type CallableInput } from '@varsity99/core';
 
+import { commitTeamChange } from './teamChange';
 import { requireCaller } from '../common/authorization';
 import type { CallContext } from '../common/callable';
-import { commitTeamChange } from './teamChange';
 
 export function handleChangeTier(
   { db, userId }: CallContext,

@@ -7,6 +7,7 @@ import {
   LIMITS,
 } from '@varsity99/core';
 
+import { handleCreateTeam } from './createTeam';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testInvalidInputs } from '../../../tests/support/callableTests';
 import {
@@ -15,7 +16,6 @@ import {
   readMember,
   readTeam,
 } from '../../../tests/support/teamFixtures';
-import { handleCreateTeam } from './createTeam';
 
 const backend = createBackend();
 const createTeam = backend.bindCallable('createTeam', handleCreateTeam);

@@ -11,16 +11,16 @@ import {
   type TeamRecord,
 } from '@varsity99/core';
 
+import type { TeamChange } from './teamChange';
 import { getAccountLimitsReference, INITIAL_ACCOUNT_LIMITS } from '../accounts/accountLimits';
 import { readJoinCode, writeNewJoinCode } from '../codes/joinCodes';
-import { writeNewMembership } from '../members/memberships';
-import { writeNewSeason } from '../seasons/writeNewSeason';
 import { requireCaller, requireExistingAccount } from '../common/authorization';
 import type { CallContext } from '../common/callable';
 import { getSettingsReference, getTeamReference } from '../common/collections';
 import { createRefusal } from '../common/errors';
 import { retryOnConflict } from '../common/retryOnConflict';
-import type { TeamChange } from './teamChange';
+import { writeNewMembership } from '../members/memberships';
+import { writeNewSeason } from '../seasons/writeNewSeason';
 
 type Input = CallableInput<'createTeam'>;
 type Result = CallableResult<'createTeam'>;

@@ -1,5 +1,6 @@
 import { getTeamPath } from '@varsity99/core';
 
+import { handleDeleteTeam } from './deleteTeam';
 import { giveAwards, readStats } from '../../../tests/support/awardFixtures';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testInvalidInputs, testRefusedCallers } from '../../../tests/support/callableTests';
@@ -17,7 +18,6 @@ import {
   readTeam,
 } from '../../../tests/support/teamFixtures';
 import { handleDeleteAccount } from '../accounts/deleteAccount';
-import { handleDeleteTeam } from './deleteTeam';
 
 const backend = createBackend();
 const deleteTeam = backend.bindCallable('deleteTeam', handleDeleteTeam);

@@ -7,12 +7,12 @@ import {
 } from '@varsity99/core';
 import type { Firestore, Timestamp } from 'firebase-admin/firestore';
 
-import { detachMembership } from '../members/memberships';
+import { commitTeamChange, ignoreMissingTeam, type TeamChange } from './teamChange';
 import { requireCaller } from '../common/authorization';
 import type { CallContext } from '../common/callable';
 import { getCollection, getTeamReference } from '../common/collections';
 import { retryOnConflict } from '../common/retryOnConflict';
-import { commitTeamChange, ignoreMissingTeam, type TeamChange } from './teamChange';
+import { detachMembership } from '../members/memberships';
 
 /** At the SDK's default of 500, a season of 75,000 awards and their posts takes five minutes. */
 const INITIAL_DELETES_PER_SECOND = 2000;

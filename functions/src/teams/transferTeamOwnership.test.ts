@@ -1,5 +1,6 @@
 import { listActiveStaff } from '@varsity99/core';
 
+import { handleTransferTeamOwnership } from './transferTeamOwnership';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testInvalidInputs, testRefusedCallers } from '../../../tests/support/callableTests';
 import {
@@ -9,7 +10,6 @@ import {
   readMember,
   readTeam,
 } from '../../../tests/support/teamFixtures';
-import { handleTransferTeamOwnership } from './transferTeamOwnership';
 
 const backend = createBackend();
 const transferTeamOwnership = backend.bindCallable(

@@ -1,10 +1,10 @@
 import { isCoachRole, isHeadCoachRole, isStaffRole, type CallableInput } from '@varsity99/core';
 
-import { readActiveMembership, writeMembership } from '../members/memberships';
+import { commitTeamChange } from './teamChange';
 import { requireCaller } from '../common/authorization';
 import type { CallContext } from '../common/callable';
 import { createRefusal } from '../common/errors';
-import { commitTeamChange } from './teamChange';
+import { readActiveMembership, writeMembership } from '../members/memberships';
 
 /** Makes an active staff member the head coach, and the caller an assistant. */
 export function handleTransferTeamOwnership(

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { getSeasonPath, getSettingsPath, ZERO_STATS } from '@varsity99/core';
 
-import { getCollection } from '../../../functions/src/common/collections';
 import { openTab } from './gestures';
 import { backend, launchApp } from './phone';
+import { getCollection } from '../../../functions/src/common/collections';
 
 export async function openRoster(account) {
   const services = await launchApp({ account });

@@ -1,9 +1,9 @@
 import { setLogLevel } from 'firebase/firestore';
 
-import { getEmulatorPorts } from '../../../dev/emulatorSettings';
-import { FakeConnectivityService } from '../../../dev/FakeConnectivityService';
 import { launchApp, quitApp } from './phone';
 import { TcpProxy } from './TcpProxy';
+import { getEmulatorPorts } from '../../../dev/emulatorSettings';
+import { FakeConnectivityService } from '../../../dev/FakeConnectivityService';
 
 /** Puts a new proxy in front of each emulator for every test of the calling file. */
 export function setUpNetwork() {

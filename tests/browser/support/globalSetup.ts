@@ -1,8 +1,8 @@
+import { backend } from './demoBackend';
+import { serveWebBuild } from './webServer';
 import { runWithoutTriggers } from '../../../dev/seed/backgroundTriggers';
 import { seedDemoTeam } from '../../../dev/seed/seedDemoTeam';
 import { storeFinalLeaderboards } from '../../../functions/src/leaderboards/storeFinalLeaderboards';
-import { backend } from './demoBackend';
-import { serveWebBuild } from './webServer';
 
 export default async function setUpBrowserTests() {
   const demoTeam = await runWithoutTriggers(() => seedDemoTeam(backend, Date.now()));

@@ -3,14 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { buildHandout } from '@varsity99/core';
 import which from 'which';
 
-/** app/theme.ts imports react-native-paper, which Node cannot load and the builder does not use. */
-function loadHandoutBuilder() {
-  require.cache[require.resolve('react-native-paper')] = {
-    loaded: true,
-    exports: { MD3LightTheme: { colors: {} } },
-  };
-  return module.require('../../../app/src/reports/handoutHtml').buildHandoutHtml;
-}
+import { buildHandoutHtml } from '../../../app/src/reports/handoutHtml';
 
 /** Draws a 256 px logo with transparent corners, and returns its data URL. */
 export function drawLogo(page) {
@@ -33,7 +26,7 @@ export function drawLogo(page) {
  */
 export async function renderHandout(page, name, { scope, records, logoUrl }) {
   const outputStem = `screenshots/report/${name}`;
-  await page.setContent(loadHandoutBuilder()(buildHandout(scope, records), logoUrl));
+  await page.setContent(buildHandoutHtml(buildHandout(scope, records), logoUrl));
   const pdf = await page.pdf({ path: `${outputStem}.pdf`, format: 'Letter' });
   const pdftoppm = which.sync('pdftoppm', { nothrow: true });
   if (pdftoppm)

@@ -10,8 +10,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, G, Rect } from 'react-native-svg';
 
-import { badgeTints, colors, emblemColors } from '../../../theme';
 import { BadgeEmblem } from './BadgeEmblem';
+import { badgeTints, colors, emblemColors } from '../../../theme';
 
 const BURST_SIZE = 220;
 const RAY_ANGLES = Array.from({ length: 12 }, (_, index) => index * 30);

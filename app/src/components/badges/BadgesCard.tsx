@@ -8,6 +8,8 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BadgeEmblem } from './BadgeEmblem';
+import { formatBadgeRule, isBadgeMetricVisible } from './badgeTexts';
 import { badgeTints, colors, emblemColors, spacing } from '../../../theme';
 import { useEarnedBadges } from '../../stores/profile/useEarnedBadges';
 import { useCurrentTeam, useSeasonNow } from '../../stores/team/currentTeam';
@@ -18,8 +20,6 @@ import { AppText } from '../base/AppText';
 import { FractionBar } from '../insights/FractionBar';
 import { Card } from '../layout/Card';
 import { Fill, Row } from '../layout/Row';
-import { BadgeEmblem } from './BadgeEmblem';
-import { formatBadgeRule, isBadgeMetricVisible } from './badgeTexts';
 
 interface BadgeProps {
   badgeCode: BadgeCode;

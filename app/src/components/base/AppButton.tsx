@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, cornerRadius, spacing, tints, type Tint } from '../../../theme';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { colors, cornerRadius, spacing, tints, type Tint } from '../../../theme';
 
 const TINT_BY_VARIANT = {
   primary: { fill: colors.primary, border: colors.primary, text: colors.onPrimary },

@@ -1,10 +1,10 @@
 import type { Category } from '@varsity99/core';
 import type { ReactElement } from 'react';
 
-import { categoryTints } from '../../../theme';
-import { getText } from '../../translations';
 import type { IconName } from './AppIcon';
 import { TintedChip } from './TintedChip';
+import { categoryTints } from '../../../theme';
+import { getText } from '../../translations';
 
 export const CATEGORY_ICONS: Record<Category, IconName> = {
   performance: 'weight-lifter',

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { pillRadius, tints, type Tint } from '../../../theme';
 import { AppIcon, type IconName } from './AppIcon';
+import { pillRadius, tints, type Tint } from '../../../theme';
 
 interface IconCircleProps {
   icon: IconName;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { cornerRadius } from '../../../theme';
 import { AppIcon, type IconName } from './AppIcon';
 import { Touchable } from './Touchable';
+import { cornerRadius } from '../../../theme';
 
 interface SquareIconButtonProps {
   icon: IconName;

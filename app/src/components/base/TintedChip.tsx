@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { pillRadius, spacing, tints, type Tint } from '../../../theme';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
+import { pillRadius, spacing, tints, type Tint } from '../../../theme';
 
 interface TintedChipProps {
   label: string;

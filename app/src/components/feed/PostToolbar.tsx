@@ -2,6 +2,7 @@ import type { FeedPost } from '@varsity99/core';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatPostSummary } from './postTexts';
 import { badgeTints, colors, spacing, tints } from '../../../theme';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
@@ -9,7 +10,6 @@ import { CategoryChip } from '../base/CategoryChip';
 import { SquareIconButton } from '../base/SquareIconButton';
 import { TintedChip } from '../base/TintedChip';
 import { Row } from '../layout/Row';
-import { formatPostSummary } from './postTexts';
 
 interface PostToolbarProps {
   post: FeedPost;

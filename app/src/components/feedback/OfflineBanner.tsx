@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Notice } from './Notice';
 import { spacing } from '../../../theme';
 import { useIsOffline } from '../../stores/deviceStore';
 import { getText } from '../../translations';
-import { Notice } from './Notice';
 
 export function OfflineBanner(): ReactElement | null {
   if (!useIsOffline()) return null;

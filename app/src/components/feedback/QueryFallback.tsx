@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { EmptyCard } from './EmptyCard';
 import { colors, spacing, tints } from '../../../theme';
 import { useIsOffline } from '../../stores/deviceStore';
 import type { LiveResult } from '../../stores/live/useLiveQuery';
 import { getText } from '../../translations';
 import { AppButton } from '../base/AppButton';
-import { EmptyCard } from './EmptyCard';
 
 /** The loading, offline or error state of a query that has no data. */
 export function QueryFallback({ result }: { result: LiveResult<unknown> }): ReactElement {

@@ -2,13 +2,13 @@ import { CATEGORIES, type Category } from '@varsity99/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FieldFrame } from './FieldFrame';
 import { categoryTints, colors, cornerRadius, spacing } from '../../../theme';
 import { getText } from '../../translations';
 import { AppIcon } from '../base/AppIcon';
 import { AppText } from '../base/AppText';
 import { CATEGORY_ICONS } from '../base/CategoryChip';
 import { Touchable } from '../base/Touchable';
-import { FieldFrame } from './FieldFrame';
 
 interface CategoryPickerProps {
   value: Category;

@@ -5,8 +5,8 @@ import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
-import { formatLongDate } from '../../translations/formats';
 import { SelectField } from './SelectField';
+import { formatLongDate } from '../../translations/formats';
 
 interface DateTimeFieldProps {
   label: string;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
-import { getFieldErrorText } from '../../translations';
 import { FieldFrame } from './FieldFrame';
 import { OutlinedInput, type OutlinedInputProps } from './OutlinedInput';
+import { getFieldErrorText } from '../../translations';
 
 interface FormTextFieldProps<TValues extends FieldValues, TOutput> extends OutlinedInputProps {
   control: Control<TValues, unknown, TOutput>;

@@ -2,13 +2,13 @@ import { listMembershipIds, searchPlayers, type Member } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { CheckboxRow } from './CheckboxRow';
+import { SearchField } from './SearchField';
+import { SelectionBar } from './SelectionBar';
 import { getText } from '../../translations';
 import { formatPlayerDetails } from '../../translations/formats';
 import { MemberAvatar } from '../base/MemberAvatar';
 import { NoMatchesCard } from '../player/NoMatchesCard';
-import { CheckboxRow } from './CheckboxRow';
-import { SearchField } from './SearchField';
-import { SelectionBar } from './SelectionBar';
 
 export interface PlayerChecklistProps {
   players: readonly Member[];

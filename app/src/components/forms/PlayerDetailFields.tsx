@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import type { Control, FieldPath } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { FormTextField } from './FormTextField';
 import { getText } from '../../translations';
 import { Fill, Row } from '../layout/Row';
-import { FormTextField } from './FormTextField';
 
 export type PlayerFormValues = Record<keyof PlayerDetails, string>;
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FieldFrame, type FieldTexts } from './FieldFrame';
 import { colors, cornerRadius, spacing } from '../../../theme';
 import { AppIcon, type IconName } from '../base/AppIcon';
 import { AppText } from '../base/AppText';
 import { Touchable } from '../base/Touchable';
-import { FieldFrame, type FieldTexts } from './FieldFrame';
 
 interface SelectFieldProps extends FieldTexts {
   label: string;

@@ -8,6 +8,8 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DashboardCard } from './DashboardCard';
+import { FractionBar } from './FractionBar';
 import { categoryTints, spacing, tints } from '../../../theme';
 import { getText } from '../../translations';
 import { formatPercent, formatPointCount } from '../../translations/numberFormats';
@@ -15,8 +17,6 @@ import { AppIcon } from '../base/AppIcon';
 import { AppText } from '../base/AppText';
 import { CATEGORY_ICONS } from '../base/CategoryChip';
 import { Row } from '../layout/Row';
-import { DashboardCard } from './DashboardCard';
-import { FractionBar } from './FractionBar';
 
 function describeBalance(balance: readonly CategoryShare[]): string {
   if (sumPoints(balance) === 0) return getText('insights.balance.empty');

@@ -1,13 +1,13 @@
 import { listExpiringStreaks, type RatedPlayer } from '@varsity99/core';
 import type { ReactElement } from 'react';
 
+import { DashboardCard } from './DashboardCard';
+import { ExpandablePlayerList } from './ExpandablePlayerList';
 import { streakTint, tints } from '../../../theme';
 import { useRootNavigation } from '../../navigation/routes';
 import { useSeasonNow } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 import { AppButton } from '../base/AppButton';
-import { DashboardCard } from './DashboardCard';
-import { ExpandablePlayerList } from './ExpandablePlayerList';
 
 export function ExpiringStreaksCard({
   players,

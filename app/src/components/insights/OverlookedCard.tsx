@@ -1,13 +1,13 @@
 import { LIMITS, sortByMostOverlooked, type RatedPlayer } from '@varsity99/core';
 import type { ReactElement } from 'react';
 
+import { DashboardCard } from './DashboardCard';
+import { ExpandablePlayerList } from './ExpandablePlayerList';
+import { formatLastIndividualAward } from './formatLastIndividualAward';
 import { useRootNavigation } from '../../navigation/routes';
 import { useSeasonNow } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 import { AppButton } from '../base/AppButton';
-import { DashboardCard } from './DashboardCard';
-import { ExpandablePlayerList } from './ExpandablePlayerList';
-import { formatLastIndividualAward } from './formatLastIndividualAward';
 
 export function OverlookedCard({ players }: { players: readonly RatedPlayer[] }): ReactElement {
   const navigation = useRootNavigation();

@@ -2,6 +2,7 @@ import { sortByMostOverlooked } from '@varsity99/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatLastIndividualAward } from './formatLastIndividualAward';
 import { colors, cornerRadius, spacing, tints } from '../../../theme';
 import { useSeasonNow } from '../../stores/team/currentTeam';
 import { useRatedPlayers } from '../../stores/team/useRatedPlayers';
@@ -10,7 +11,6 @@ import { AppIcon } from '../base/AppIcon';
 import { AppText } from '../base/AppText';
 import { Touchable } from '../base/Touchable';
 import { ChipScroller } from '../forms/ChoiceChip';
-import { formatLastIndividualAward } from './formatLastIndividualAward';
 
 const SUGGESTION_COUNT = 3;
 

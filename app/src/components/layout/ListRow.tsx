@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Fill, Row } from './Row';
 import { colors, spacing, touchTargetSize } from '../../../theme';
 import { AppIcon } from '../base/AppIcon';
 import { AppText } from '../base/AppText';
 import { Touchable } from '../base/Touchable';
-import { Fill, Row } from './Row';
 
 interface ListRowProps {
   title: string;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 
-import { spacing } from '../../../theme';
 import { Card } from './Card';
+import { spacing } from '../../../theme';
 
 /** A compact card for one row of a `CardList`. */
 export function RowCard({ style, ...props }: ViewProps): ReactElement {

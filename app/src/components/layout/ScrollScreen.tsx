@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../../../theme';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { ScreenFooter } from './ScreenFooter';
+import { spacing } from '../../../theme';
 
 interface ScrollScreenProps {
   children: ReactNode;

@@ -2,6 +2,7 @@ import { LEADERBOARD_ROW_COUNT } from '@varsity99/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { LeaderboardMetric } from './leaderboardTexts';
 import { colors, spacing } from '../../../theme';
 import { LeaderboardItem } from '../../listitems/LeaderboardItem';
 import type { LeaderboardEntry } from '../../stores/leaderboards/useLeaderboard';
@@ -9,7 +10,6 @@ import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 import { MemberAvatar } from '../base/MemberAvatar';
 import { ListRow } from '../layout/ListRow';
-import type { LeaderboardMetric } from './leaderboardTexts';
 
 interface PinnedEntryProps {
   /** Undefined when the viewer is not ranked. */

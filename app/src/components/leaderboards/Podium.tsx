@@ -2,6 +2,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { EntryFrame } from './EntryFrame';
+import { formatEntry, type LeaderboardMetric } from './leaderboardTexts';
 import { colors, cornerRadius, medalTints, pillRadius, spacing, tints } from '../../../theme';
 import type { LeaderboardEntry } from '../../stores/leaderboards/useLeaderboard';
 import { getText } from '../../translations';
@@ -11,8 +13,6 @@ import { MemberAvatar } from '../base/MemberAvatar';
 import { TintedChip } from '../base/TintedChip';
 import { Card } from '../layout/Card';
 import { Fill, Row } from '../layout/Row';
-import { EntryFrame } from './EntryFrame';
-import { formatEntry, type LeaderboardMetric } from './leaderboardTexts';
 
 /** From left to right. */
 const COLUMNS = [

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { OvrTrendGraph } from './OvrTrendGraph';
 import { useOvrTrend } from '../../stores/profile/useOvrTrend';
 import { getText } from '../../translations';
 import { formatShortDate } from '../../translations/formats';
 import { AppText } from '../base/AppText';
 import { QueryFallback } from '../feedback/QueryFallback';
 import { Card } from '../layout/Card';
-import { OvrTrendGraph } from './OvrTrendGraph';
 
 export function OvrTrendCard({ membershipId }: { membershipId: string }): ReactElement {
   const trend = useOvrTrend(membershipId);

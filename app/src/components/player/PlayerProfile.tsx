@@ -2,6 +2,10 @@ import { hasCompetitionFeatures, type RatedPlayer } from '@varsity99/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { OvrCard } from './OvrCard';
+import { OvrTrendCard } from './OvrTrendCard';
+import { ProfileActions } from './ProfileActions';
+import { StreakCard } from './StreakCard';
 import { spacing } from '../../../theme';
 import { AwardHistoryItem } from '../../listitems/AwardHistoryItem';
 import { useAwardHistory } from '../../stores/profile/useAwardHistory';
@@ -16,10 +20,6 @@ import { QueryFallback } from '../feedback/QueryFallback';
 import { NextStepCard } from '../insights/NextStepCard';
 import { ShareableOvrCard } from '../insights/ShareableOvrCard';
 import { ScrollScreen } from '../layout/ScrollScreen';
-import { OvrCard } from './OvrCard';
-import { OvrTrendCard } from './OvrTrendCard';
-import { ProfileActions } from './ProfileActions';
-import { StreakCard } from './StreakCard';
 
 /** The cards above the history load separately. Anchoring a history row would scroll them away. */
 const VISIBLE_CONTENT_POSITION = { disabled: true };

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../../theme';
 import { useRootNavigation } from '../../navigation/routes';
-import { useRosterPermissions } from '../../stores/awards/useRosterPermissions';
+import { useRosterPermissions } from '../../stores/roster/useRosterPermissions';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 import { AppButton } from '../base/AppButton';

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../../theme';
 import { useRootNavigation } from '../../navigation/routes';
 import { useAwardSubmission } from '../../stores/awards/useAwardSubmission';
-import type { RosterMode } from '../../stores/awards/useRosterMode';
+import type { RosterMode } from '../../stores/roster/useRosterMode';
 import { useAction } from '../../stores/useAction';
 import { getText } from '../../translations';
 import { AwardSubmitButton } from '../awards/AwardSubmitButton';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useRootNavigation } from '../../navigation/routes';
-import { useRosterPermissions } from '../../stores/awards/useRosterPermissions';
+import { useRosterPermissions } from '../../stores/roster/useRosterPermissions';
 import { getText } from '../../translations';
 import { AppButton } from '../base/AppButton';
 import { EmptyCard } from '../feedback/EmptyCard';

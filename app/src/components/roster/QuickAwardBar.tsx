@@ -2,10 +2,11 @@ import { isHeadCoachRole, type Preset } from '@varsity99/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ActionChip } from './ActionChip';
 import { categoryTints, colors, spacing } from '../../../theme';
 import { useRootNavigation } from '../../navigation/routes';
-import type { RosterMode } from '../../stores/awards/useRosterMode';
 import { useIsOffline } from '../../stores/deviceStore';
+import type { RosterMode } from '../../stores/roster/useRosterMode';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 import { formatPreset, PresetChips } from '../awards/PresetChips';
@@ -13,7 +14,6 @@ import { AppButton } from '../base/AppButton';
 import { AppIcon } from '../base/AppIcon';
 import { AppText } from '../base/AppText';
 import { Fill, Row } from '../layout/Row';
-import { ActionChip } from './ActionChip';
 
 function ArmedBanner({ preset, onStop }: { preset: Preset; onStop: () => void }): ReactElement {
   const isOffline = useIsOffline();

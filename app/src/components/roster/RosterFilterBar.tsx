@@ -1,13 +1,13 @@
 import { isHeadCoachRole, isStaffRole } from '@varsity99/core';
 import type { ReactElement } from 'react';
 
+import { ActionChip } from './ActionChip';
 import { useRootNavigation } from '../../navigation/routes';
-import type { RosterFilter } from '../../stores/awards/useRosterFilter';
+import type { RosterFilter } from '../../stores/roster/useRosterFilter';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 import { ChipScroller, ChoiceChip } from '../forms/ChoiceChip';
 import { Fill, Row } from '../layout/Row';
-import { ActionChip } from './ActionChip';
 
 /** The group filter, and the sort order for staff. */
 export function RosterFilterBar({ filter }: { filter: RosterFilter }): ReactElement | null {

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { colors } from '../../../theme';
 import { useRootNavigation } from '../../navigation/routes';
-import type { RosterFilter } from '../../stores/awards/useRosterFilter';
-import type { RosterMode } from '../../stores/awards/useRosterMode';
-import { useRosterPermissions } from '../../stores/awards/useRosterPermissions';
+import type { RosterFilter } from '../../stores/roster/useRosterFilter';
+import type { RosterMode } from '../../stores/roster/useRosterMode';
+import { useRosterPermissions } from '../../stores/roster/useRosterPermissions';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 import { AppButton } from '../base/AppButton';

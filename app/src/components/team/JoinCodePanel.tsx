@@ -2,6 +2,7 @@ import { isHeadCoachRole, type CodeType, type JoinCode } from '@varsity99/core';
 import type { ReactElement, ReactNode } from 'react';
 import { Share } from 'react-native';
 
+import { RegenerateCodeButton } from './RegenerateCodeButton';
 import { createJoinLink } from '../../services/joinLinks';
 import { useNow } from '../../stores/deviceStore';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
@@ -13,7 +14,6 @@ import { Notice } from '../feedback/Notice';
 import { QueryFallback } from '../feedback/QueryFallback';
 import { CopyField } from '../forms/CopyField';
 import { FieldFrame } from '../forms/FieldFrame';
-import { RegenerateCodeButton } from './RegenerateCodeButton';
 
 function ShareableCode({ joinCode }: { joinCode: JoinCode }): ReactElement {
   const { team } = useCurrentTeam();

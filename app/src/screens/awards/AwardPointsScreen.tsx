@@ -1,6 +1,8 @@
 import { filterPlayersByIds, listActivePlayers, listMembershipIds } from '@varsity99/core';
 import { useMemo, useState, type ReactElement } from 'react';
 
+import { AwardContentFields } from './AwardContentFields';
+import { RecipientsField } from './RecipientsField';
 import { AwardSubmitButton } from '../../components/awards/AwardSubmitButton';
 import { VisibilityCaption } from '../../components/awards/VisibilityCaption';
 import { OverlookedSuggestions } from '../../components/insights/OverlookedSuggestions';
@@ -13,8 +15,6 @@ import { useAwardSubmission } from '../../stores/awards/useAwardSubmission';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { useAction } from '../../stores/useAction';
 import { getFieldErrorText, getText } from '../../translations';
-import { AwardContentFields } from './AwardContentFields';
-import { RecipientsField } from './RecipientsField';
 
 export function AwardPointsScreen({ route }: ScreenProps<'AwardPoints'>): ReactElement {
   const { team } = useCurrentTeam();

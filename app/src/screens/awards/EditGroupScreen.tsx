@@ -11,6 +11,7 @@ import { randomUUID } from 'expo-crypto';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
+import { SettingsItemEditor } from './SettingsItemEditor';
 import { Notice } from '../../components/feedback/Notice';
 import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { PlayerChecklist } from '../../components/forms/PlayerChecklist';
@@ -20,7 +21,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useChangeGroups, useGroups } from '../../stores/awards/useGroups';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getFieldErrorText, getText } from '../../translations';
-import { SettingsItemEditor } from './SettingsItemEditor';
 
 /** Keeps only the ids of `players`, so that removed members cannot push a group past its limit. */
 function createDefaultValues(group: PlayerGroup | undefined, players: Member[]): PlayerGroup {

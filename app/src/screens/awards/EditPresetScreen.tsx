@@ -10,6 +10,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { SettingsItemEditor } from './SettingsItemEditor';
 import { VisibilitySwitch } from '../../components/awards/VisibilitySwitch';
 import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { CategoryPicker } from '../../components/forms/CategoryPicker';
@@ -18,7 +19,6 @@ import { Card } from '../../components/layout/Card';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { useChangePresets, usePresets } from '../../stores/awards/usePresets';
-import { SettingsItemEditor } from './SettingsItemEditor';
 
 const AS_USER_INPUT = { shouldDirty: true, shouldTouch: true };
 

@@ -1,11 +1,11 @@
 import { filterPlayersByIds, listActivePlayers } from '@varsity99/core';
 import type { ReactElement } from 'react';
 
+import { SettingsItemList } from './SettingsItemList';
 import { GroupItem } from '../../listitems/GroupItem';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGroups } from '../../stores/awards/useGroups';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
-import { SettingsItemList } from './SettingsItemList';
 
 export function GroupsScreen({ navigation }: ScreenProps<'Groups'>): ReactElement {
   const result = useGroups();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { ScreenProps } from '../../navigation/routes';
-import { usePresets } from '../../stores/awards/usePresets';
 import { PresetCards } from './PresetCards';
 import { SettingsItemList } from './SettingsItemList';
+import type { ScreenProps } from '../../navigation/routes';
+import { usePresets } from '../../stores/awards/usePresets';
 
 export function PresetsScreen({ navigation }: ScreenProps<'Presets'>): ReactElement {
   const result = usePresets();

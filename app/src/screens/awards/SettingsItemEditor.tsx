@@ -2,6 +2,7 @@ import { hasItemNamed, omitItem, upsertItem, type SettingsItem } from '@varsity9
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch, type FieldPath, type UseFormReturn } from 'react-hook-form';
 
+import { SETTINGS_LISTS, type SettingsListId } from './settingsLists';
 import { AppButton } from '../../components/base/AppButton';
 import { Notice } from '../../components/feedback/Notice';
 import { FieldFrame } from '../../components/forms/FieldFrame';
@@ -14,7 +15,6 @@ import { DiscardGuard } from '../../modals/DiscardGuard';
 import { useShowToast } from '../../stores/toastStore';
 import { useAction } from '../../stores/useAction';
 import { getText } from '../../translations';
-import { SETTINGS_LISTS, type SettingsListId } from './settingsLists';
 
 interface SettingsItemEditorProps<T extends SettingsItem> {
   listId: SettingsListId;

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { SETTINGS_LISTS, type SettingsListId } from './settingsLists';
 import { AppButton } from '../../components/base/AppButton';
 import { AppText } from '../../components/base/AppText';
 import { EmptyCard } from '../../components/feedback/EmptyCard';
@@ -8,7 +9,6 @@ import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import type { LiveResult } from '../../stores/live/useLiveQuery';
 import { getText } from '../../translations';
-import { SETTINGS_LISTS, type SettingsListId } from './settingsLists';
 
 interface SettingsItemListProps<T> {
   listId: SettingsListId;

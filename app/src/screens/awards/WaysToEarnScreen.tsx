@@ -2,6 +2,7 @@ import { isStaffRole, listAwardablePresets } from '@varsity99/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { PresetCards } from './PresetCards';
 import { AppText } from '../../components/base/AppText';
 import { EmptyCard } from '../../components/feedback/EmptyCard';
 import { QueryFallback } from '../../components/feedback/QueryFallback';
@@ -9,7 +10,6 @@ import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { usePresets } from '../../stores/awards/usePresets';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
-import { PresetCards } from './PresetCards';
 
 export function WaysToEarnScreen(): ReactElement {
   const { role } = useCurrentTeam().viewer;

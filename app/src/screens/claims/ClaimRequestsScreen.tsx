@@ -9,6 +9,7 @@ import {
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ConfirmMatchesDialog, PickPlayerDialog, type ClaimMatch } from './ClaimDialogs';
 import { spacing } from '../../../theme';
 import { AppButton } from '../../components/base/AppButton';
 import { AppText } from '../../components/base/AppText';
@@ -27,7 +28,6 @@ import { useShowToast } from '../../stores/toastStore';
 import { useAction } from '../../stores/useAction';
 import { useCallable } from '../../stores/useCallable';
 import { getText } from '../../translations';
-import { ConfirmMatchesDialog, PickPlayerDialog, type ClaimMatch } from './ClaimDialogs';
 
 type Decisions = CallableInput<'resolveClaimRequests'>['decisions'];
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 
+import { FatalErrorScreen } from './FatalErrorScreen';
 import { AppButton } from '../../components/base/AppButton';
 import { useCacheReset } from '../../stores/useCacheReset';
 import { getText } from '../../translations';
-import { FatalErrorScreen } from './FatalErrorScreen';
 
 /** The error boundary's fallback. Its reset discards the cache, which may have caused the error. */
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {

@@ -2,6 +2,12 @@ import { isStaffRole, listMembers, searchPlayers, type Member } from '@varsity99
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import {
+  RemoveMemberDialog,
+  RestoreMemberDialog,
+  RevokeGiverDialog,
+  StaffRoleDialog,
+} from './MemberDialogs';
 import { colors, spacing } from '../../../theme';
 import { SquareIconButton } from '../../components/base/SquareIconButton';
 import { EmptyCard } from '../../components/feedback/EmptyCard';
@@ -14,12 +20,6 @@ import { ManagedMemberItem, type MemberAction } from '../../listitems/ManagedMem
 import type { ScreenProps } from '../../navigation/routes';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
-import {
-  RemoveMemberDialog,
-  RestoreMemberDialog,
-  RevokeGiverDialog,
-  StaffRoleDialog,
-} from './MemberDialogs';
 
 const MEMBER_STATUSES = ['active', 'removed'] as const;
 

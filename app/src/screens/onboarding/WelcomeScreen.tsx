@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { AuthCard } from './AuthCard';
 import { colors, spacing } from '../../../theme';
 import { AppText } from '../../components/base/AppText';
 import { BrandMark } from '../../components/base/BrandMark';
 import { KeyboardSafeView } from '../../components/layout/KeyboardSafeView';
 import { HeaderGradient } from '../../components/team/HeaderGradient';
 import { getText } from '../../translations';
-import { AuthCard } from './AuthCard';
 
 export function WelcomeScreen(): ReactElement {
   return (

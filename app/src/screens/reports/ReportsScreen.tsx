@@ -1,6 +1,8 @@
 import { listReportPlayers, listSeasonPlayers } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 
+import { ExportProgressDialog } from './ExportProgressDialog';
+import { ReportSubjectField } from './ReportSubjectField';
 import { tints, type Tint } from '../../../theme';
 import { AppButton } from '../../components/base/AppButton';
 import type { IconName } from '../../components/base/AppIcon';
@@ -18,8 +20,6 @@ import { REPORT_TYPES, type ReportType } from '../../stores/reports/createReport
 import { useReportExport } from '../../stores/reports/useReportExport';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
-import { ExportProgressDialog } from './ExportProgressDialog';
-import { ReportSubjectField } from './ReportSubjectField';
 
 const ICON_BY_REPORT_TYPE: Record<ReportType, { icon: IconName; tint: Tint }> = {
   handout: { icon: 'certificate-outline', tint: tints.warning },

@@ -1,6 +1,8 @@
 import { getSchoolEndYear } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 
+import { findRefusalText } from './importDraft';
+import { RosterCapacityCard } from './RosterCapacityCard';
 import { AppButton } from '../../components/base/AppButton';
 import { IconCircle } from '../../components/base/IconCircle';
 import { EmptyCard } from '../../components/feedback/EmptyCard';
@@ -10,8 +12,6 @@ import { ListRow } from '../../components/layout/ListRow';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { pickRosterFile, type RosterSource } from '../../services/rosterFile';
 import { getText } from '../../translations';
-import { findRefusalText } from './importDraft';
-import { RosterCapacityCard } from './RosterCapacityCard';
 
 const COLUMNS = [
   { column: 'name', icon: 'account-outline' },

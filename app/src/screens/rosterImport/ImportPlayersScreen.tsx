@@ -4,17 +4,17 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { FileSource } from './FileSource';
+import { createImportDraft, type ImportDraft } from './importDraft';
+import { ImportPreview } from './ImportPreview';
+import { ManualSource } from './ManualSource';
+import { PasteSource } from './PasteSource';
 import { spacing } from '../../../theme';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { DiscardGuard } from '../../modals/DiscardGuard';
 import type { RosterSource } from '../../services/rosterFile';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
-import { FileSource } from './FileSource';
-import { createImportDraft, type ImportDraft } from './importDraft';
-import { ImportPreview } from './ImportPreview';
-import { ManualSource } from './ManualSource';
-import { PasteSource } from './PasteSource';
 
 const SOURCE_TYPES = ['paste', 'file', 'manual'] as const;
 

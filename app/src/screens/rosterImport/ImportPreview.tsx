@@ -2,6 +2,8 @@ import { countOpenSlots } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatDuplicate, type ImportDraft, type ImportRow } from './importDraft';
+import { ImportSummary } from './ImportSummary';
 import { spacing, tints } from '../../../theme';
 import { AppButton } from '../../components/base/AppButton';
 import { MemberAvatar } from '../../components/base/MemberAvatar';
@@ -19,8 +21,6 @@ import { useAction } from '../../stores/useAction';
 import { useCallable } from '../../stores/useCallable';
 import { getText } from '../../translations';
 import { formatPlayerDetails } from '../../translations/formats';
-import { formatDuplicate, type ImportDraft, type ImportRow } from './importDraft';
-import { ImportSummary } from './ImportSummary';
 
 interface ImportPreviewProps {
   draft: ImportDraft;

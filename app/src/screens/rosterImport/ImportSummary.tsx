@@ -2,13 +2,13 @@ import { ROSTER_ERROR_SCOPES, type RosterErrorGroup } from '@varsity99/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getRosterErrorText, type ImportDraft } from './importDraft';
 import { spacing, tints } from '../../../theme';
 import { AppText } from '../../components/base/AppText';
 import { IconCircle } from '../../components/base/IconCircle';
 import { ListRow } from '../../components/layout/ListRow';
 import { RowCard } from '../../components/layout/RowCard';
 import { getText } from '../../translations';
-import { getRosterErrorText, type ImportDraft } from './importDraft';
 
 function ErrorGroupCard({ errorCode, rowCount, rowRanges }: RosterErrorGroup): ReactElement {
   const isSkipped = ROSTER_ERROR_SCOPES[errorCode] === 'row';

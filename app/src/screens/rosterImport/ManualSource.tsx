@@ -8,6 +8,8 @@ import { randomUUID } from 'expo-crypto';
 import { useRef, useState, type ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
+import { formatDuplicate } from './importDraft';
+import { RosterCapacityCard } from './RosterCapacityCard';
 import { AppButton } from '../../components/base/AppButton';
 import {
   PlayerDetailFields,
@@ -21,8 +23,6 @@ import { useShowToast } from '../../stores/toastStore';
 import { useAction } from '../../stores/useAction';
 import { useCallable } from '../../stores/useCallable';
 import { getText } from '../../translations';
-import { formatDuplicate } from './importDraft';
-import { RosterCapacityCard } from './RosterCapacityCard';
 
 interface ManualSourceProps {
   form: UseFormReturn<PlayerFormValues, unknown, PlayerDetails>;

@@ -2,6 +2,8 @@ import { getSchoolEndYear, parseRosterText } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { findRefusalText } from './importDraft';
+import { RosterCapacityCard } from './RosterCapacityCard';
 import { AppButton } from '../../components/base/AppButton';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { OutlinedInput } from '../../components/forms/OutlinedInput';
@@ -9,8 +11,6 @@ import { Card } from '../../components/layout/Card';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import type { RosterSource } from '../../services/rosterFile';
 import { getText } from '../../translations';
-import { findRefusalText } from './importDraft';
-import { RosterCapacityCard } from './RosterCapacityCard';
 
 interface PasteSourceProps {
   text: string;

@@ -8,7 +8,7 @@ import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { ListRow } from '../../components/layout/ListRow';
 import { Row } from '../../components/layout/Row';
 import { ConfirmDialog } from '../../modals/ConfirmDialog';
-import { useScoredPlayers } from '../../stores/scoring/useScoredPlayers';
+import { useScoredPlayers } from '../../stores/team/useScoredPlayers';
 import { getText } from '../../translations';
 
 interface BadgePreviewDialogProps {

@@ -8,6 +8,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MonthCalendar } from './MonthCalendar';
 import { colors, spacing } from '../../../theme';
 import { AppIcon } from '../../components/base/AppIcon';
 import { AppText } from '../../components/base/AppText';
@@ -19,7 +20,6 @@ import { ListRow } from '../../components/layout/ListRow';
 import { useShowToast } from '../../stores/toastStore';
 import { getText } from '../../translations';
 import { formatLongDate } from '../../translations/formats';
-import { MonthCalendar } from './MonthCalendar';
 
 const SELECTION_MODES = ['single', 'range'] as const;
 

@@ -1,6 +1,9 @@
 import type { ScoringSettings } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 
+import { BadgePreviewDialog } from './BadgePreviewDialog';
+import { NoSchoolDatesCard } from './NoSchoolDatesCard';
+import { RatingScaleCard } from './RatingScaleCard';
 import { AppButton } from '../../components/base/AppButton';
 import { Notice } from '../../components/feedback/Notice';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
@@ -10,9 +13,6 @@ import { useShowToast } from '../../stores/toastStore';
 import { useAction } from '../../stores/useAction';
 import { useCallable } from '../../stores/useCallable';
 import { getText } from '../../translations';
-import { BadgePreviewDialog } from './BadgePreviewDialog';
-import { NoSchoolDatesCard } from './NoSchoolDatesCard';
-import { RatingScaleCard } from './RatingScaleCard';
 
 type Edits = Partial<Omit<ScoringSettings, 'timeZone'>>;
 

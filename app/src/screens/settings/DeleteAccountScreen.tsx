@@ -15,7 +15,7 @@ import { Card } from '../../components/layout/Card';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { TeamItem } from '../../listitems/TeamItem';
 import type { ScreenProps } from '../../navigation/routes';
-import { useStartDeletion, useVerifyPassword } from '../../stores/program/useDeletion';
+import { useStartDeletion, useVerifyPassword } from '../../stores/session/useDeletion';
 import { useSession } from '../../stores/session/useSession';
 import { useOwnMemberships } from '../../stores/session/useTeamSelection';
 import { useAction } from '../../stores/useAction';

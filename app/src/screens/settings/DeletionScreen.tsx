@@ -6,7 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, spacing, tints } from '../../../theme';
 import { AppButton } from '../../components/base/AppButton';
 import { EmptyCard } from '../../components/feedback/EmptyCard';
-import { useDeletionRunner, type PendingDeletion } from '../../stores/program/useDeletion';
+import { useDeletionRunner, type PendingDeletion } from '../../stores/session/useDeletion';
 import { useSignOut } from '../../stores/session/useSignOut';
 import { getText } from '../../translations';
 

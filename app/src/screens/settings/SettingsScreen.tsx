@@ -2,6 +2,8 @@ import { isHeadCoachRole } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 
+import { AccountCard } from './AccountCard';
+import { TeamLinksCard } from './TeamLinksCard';
 import { tints } from '../../../theme';
 import { Card } from '../../components/layout/Card';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
@@ -14,8 +16,6 @@ import { useServices } from '../../stores/storesContext';
 import { useOptionalTeam } from '../../stores/team/currentTeam';
 import { useShowToast } from '../../stores/toastStore';
 import { getText } from '../../translations';
-import { AccountCard } from './AccountCard';
-import { TeamLinksCard } from './TeamLinksCard';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const currentTeam = useOptionalTeam();

@@ -5,7 +5,7 @@ import { tints } from '../../../theme';
 import { Card } from '../../components/layout/Card';
 import { MenuRow } from '../../components/settings/MenuRow';
 import { useRootNavigation } from '../../navigation/routes';
-import { useReportAlertText } from '../../stores/program/useReportGroups';
+import { useReportAlertText } from '../../stores/feed/useReportGroups';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 

@@ -10,15 +10,15 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
+import { ColorField } from './ColorField';
+import { LogoCard } from './LogoCard';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Card } from '../../components/layout/Card';
 import { EditFormScreen } from '../../components/settings/EditFormScreen';
 import { TeamBanner } from '../../components/settings/TeamBanner';
-import { useSaveBranding } from '../../stores/program/useSaveBranding';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
+import { useSaveBranding } from '../../stores/team/useSaveBranding';
 import { getText } from '../../translations';
-import { ColorField } from './ColorField';
-import { LogoCard } from './LogoCard';
 
 function parseColor(typedValue: string | undefined, savedColor: string): string {
   return v.parse(v.fallback(hexColorSchema, savedColor), typedValue);

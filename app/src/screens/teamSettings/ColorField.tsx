@@ -12,7 +12,7 @@ import { FieldFrame } from '../../components/forms/FieldFrame';
 import { OutlinedInput } from '../../components/forms/OutlinedInput';
 import { Fill, Row } from '../../components/layout/Row';
 import { AppDialog } from '../../modals/AppDialog';
-import type { Branding } from '../../stores/program/useSaveBranding';
+import type { Branding } from '../../stores/team/useSaveBranding';
 import { getFieldErrorText, getText } from '../../translations';
 
 function Swatch({ colorHex, icon }: { colorHex: string; icon?: IconName }): ReactElement {

@@ -5,7 +5,7 @@ import { EmptyCard } from '../../components/feedback/EmptyCard';
 import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { CardList } from '../../components/layout/CardList';
 import { ReportGroupItem } from '../../listitems/ReportGroupItem';
-import { useReportGroups } from '../../stores/program/useReportGroups';
+import { useReportGroups } from '../../stores/feed/useReportGroups';
 import { getText } from '../../translations';
 
 export function PostReportsScreen(): ReactElement {

@@ -11,7 +11,7 @@ import { TierDialog } from '../../modals/TierDialog';
 import { formatTimeZone, TimeZoneDialog } from '../../modals/TimeZoneDialog';
 import { TransferTeamDialog } from '../../modals/TransferTeamDialog';
 import type { ScreenProps } from '../../navigation/routes';
-import { useReportAlertText } from '../../stores/program/useReportGroups';
+import { useReportAlertText } from '../../stores/feed/useReportGroups';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 

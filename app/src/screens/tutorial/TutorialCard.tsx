@@ -9,12 +9,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
+import { ILLUSTRATION_BY_CARD } from './tutorialIllustrations';
 import { cornerRadius, spacing } from '../../../theme';
 import { AppText } from '../../components/base/AppText';
 import { HeaderGradient } from '../../components/team/HeaderGradient';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
-import { ILLUSTRATION_BY_CARD } from './tutorialIllustrations';
 
 const OFFSCREEN_SCALE = 0.8;
 

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { TutorialCard } from './TutorialCard';
 import { colors, pillRadius, spacing } from '../../../theme';
 import { AppButton } from '../../components/base/AppButton';
 import { Row } from '../../components/layout/Row';
@@ -12,7 +13,6 @@ import { ButtonRow } from '../../components/settings/ButtonRow';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
-import { TutorialCard } from './TutorialCard';
 
 export function TutorialScreen({ navigation }: ScreenProps<'Tutorial'>): ReactElement {
   const { team, viewer } = useCurrentTeam();

@@ -6,5 +6,8 @@ import { useCurrentTeam } from '../team/currentTeam';
 
 export function useFeed(): PagedResult<FeedPost> {
   const { seasonKey, viewer } = useCurrentTeam();
-  return usePagedQuery((postCount) => queryFeed(seasonKey, viewer, postCount));
+  return usePagedQuery((postCount) => ({
+    ...queryFeed(seasonKey, viewer, postCount),
+    isCached: true,
+  }));
 }

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { startLiveSubscription, type LiveState, type LiveSubscription } from './liveSubscription';
 import type { FirebaseHandles } from '../../data/firebaseHandles';
 import { reconnectListeners, type LiveQuery } from '../../data/liveQuery';
-import { startLiveSubscription, type LiveState, type LiveSubscription } from './liveSubscription';
 
 /** How long a listener outlives its last screen, so that coming back costs no reads. */
 const IDLE_TIMEOUT_MS = 5 * 60 * 1000;

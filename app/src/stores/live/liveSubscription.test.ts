@@ -1,6 +1,6 @@
+import { startLiveSubscription } from './liveSubscription';
 import { readCache, writeCache } from '../../data/offlineCache';
 import { REQUEST_TIMEOUT_MS } from '../../data/requests';
-import { startLiveSubscription } from './liveSubscription';
 
 const CACHE_KEY = 'user:feed';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import type { LiveQuery } from '../../data/liveQuery';
 import { useLiveQuery, type LiveResult } from './useLiveQuery';
+import type { LiveQuery } from '../../data/liveQuery';
 
 const FIRST_PAGE_SIZE = 20;
 
@@ -12,7 +12,7 @@ export interface PagedResult<T> extends LiveResult<T[]> {
 
 /**
  * Pages through a list whose rows all stay live. Each page doubles the query's limit, which keeps
- * total reads under twice the rows shown. The first page is saved for offline use.
+ * total reads under twice the rows shown. Of a cached query, only the first page is saved.
  */
 export function usePagedQuery<T>(
   createQuery: (rowLimit: number) => LiveQuery<T[]>,
@@ -22,7 +22,8 @@ export function usePagedQuery<T>(
   const rowLimit = rowLimitByListKey[listKey] ?? FIRST_PAGE_SIZE;
 
   function createPageQuery(pageLimit: number): LiveQuery<T[]> {
-    return { ...createQuery(pageLimit), isCached: pageLimit === FIRST_PAGE_SIZE };
+    const query = createQuery(pageLimit);
+    return { ...query, isCached: query.isCached && pageLimit === FIRST_PAGE_SIZE };
   }
   // Keeps the saved page current while a larger one is on screen.
   useLiveQuery(createPageQuery(FIRST_PAGE_SIZE));

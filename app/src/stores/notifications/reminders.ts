@@ -1,8 +1,8 @@
 import { hasCompetitionFeatures, isStaffRole, type Role, type Tier } from '@varsity99/core';
 
+import type { TimeOfDay } from './notificationPreferences';
 import type { Reminder } from '../../services/pushService';
 import { getText } from '../../translations';
-import type { TimeOfDay } from './notificationPreferences';
 
 const MONDAY_TO_FRIDAY = [2, 3, 4, 5, 6];
 

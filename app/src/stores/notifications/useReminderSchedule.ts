@@ -3,9 +3,9 @@ import { useStore } from 'zustand';
 
 import { getText } from '../../translations';
 import { useStores } from '../storesContext';
-import { useOptionalTeam } from '../team/currentTeam';
 import { disableNotifications } from './pushRegistration';
 import { buildReminders } from './reminders';
+import { useOptionalTeam } from '../team/currentTeam';
 
 /** Schedules the open team's reminders. Without a team or an active season, there are none. */
 export function useReminderSchedule(): void {

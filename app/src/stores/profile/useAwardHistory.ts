@@ -12,8 +12,9 @@ interface AwardHistory extends PagedResult<AwardPost> {
 export function useAwardHistory(membershipId: string): AwardHistory {
   const { seasonKey, viewer } = useCurrentTeam();
   const isPublicOnly = !isStaffRole(viewer.role) && viewer.membershipId !== membershipId;
-  const history = usePagedQuery((postCount) =>
-    queryAwardHistory(seasonKey, { membershipId, isPublicOnly }, postCount),
-  );
+  const history = usePagedQuery((postCount) => ({
+    ...queryAwardHistory(seasonKey, { membershipId, isPublicOnly }, postCount),
+    isCached: membershipId === viewer.membershipId,
+  }));
   return { ...history, isPublicOnly };
 }

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { signOutAccount, watchAccount, type Account } from '../../data/auth';
 import { readDeviceValue, writeDeviceValue } from '../../data/deviceStorage';
 import { eraseCache, readCache, writeCache } from '../../data/offlineCache';
+import { deleteSharedFiles } from '../../services/sharedFiles';
 import type { Stores } from '../storesContext';
 import { SIGNED_OUT_SESSION, type SessionState } from './sessionStore';
 
@@ -32,11 +33,12 @@ function requestAuthSignOut({ services }: Stores): void {
   signOutAccount(services.firebase.auth).catch(() => undefined);
 }
 
-/** Erases all that an account left in memory and in the offline cache. */
+/** Erases all that an account left in memory, in the offline cache and in exported files. */
 function eraseAccountData({ session, live, toast }: Stores): Promise<void> {
   if (session.getState().account) toast.setState({ toast: null });
   session.setState(SIGNED_OUT_SESSION);
   live.discard();
+  deleteSharedFiles();
   return eraseCache();
 }
 

@@ -1,8 +1,8 @@
 import type { CodeType, JoinCode } from '@varsity99/core';
 
+import { useCurrentTeam } from './currentTeam';
 import { queryJoinCodes } from '../../data/teams';
 import { useLiveQuery, type LiveResult } from '../live/useLiveQuery';
-import { useCurrentTeam } from './currentTeam';
 
 /** Yields null for a missing code. Only the head coach may read the staff code. */
 export function useJoinCode(codeType: CodeType): LiveResult<JoinCode | null> {

@@ -1,9 +1,9 @@
-import { listSeasonPlayers, ZERO_STATS, type RatedPlayer } from '@varsity99/core';
+import { attachStats, listSeasonPlayers, type RatedPlayer } from '@varsity99/core';
 import { useMemo } from 'react';
 
+import { useCurrentTeam } from './currentTeam';
 import { querySeasonStats } from '../../data/stats';
 import { useLiveQuery, type LiveResult } from '../live/useLiveQuery';
-import { useCurrentTeam } from './currentTeam';
 
 /** The season's players by name, with their stats. All callers share one listener. */
 export function useRatedPlayers(): LiveResult<RatedPlayer[]> {
@@ -11,14 +11,10 @@ export function useRatedPlayers(): LiveResult<RatedPlayer[]> {
   const result = useLiveQuery(querySeasonStats(seasonKey));
   const players = useMemo(() => listSeasonPlayers(team, season), [team, season]);
 
-  const data = useMemo(() => {
-    if (!result.data) return undefined;
-    const statsById = new Map(result.data.map((stats) => [stats.membershipId, stats]));
-    return players.map((player) => ({
-      ...player,
-      stats: statsById.get(player.membershipId) ?? ZERO_STATS,
-    }));
-  }, [players, result.data]);
+  const data = useMemo(
+    () => result.data && attachStats(players, result.data),
+    [players, result.data],
+  );
 
   return { ...result, data };
 }

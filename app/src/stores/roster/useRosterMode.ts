@@ -5,8 +5,8 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
-import { useAwardablePresets } from './usePresets';
 import { useRosterPermissions } from './useRosterPermissions';
+import { useAwardablePresets } from '../awards/usePresets';
 
 const IDLE_TIMEOUT_MS = 5 * millisecondsInMinute;
 

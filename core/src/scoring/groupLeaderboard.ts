@@ -1,8 +1,8 @@
+import { rankPlayers } from './leaderboards';
+import { getWeekPoints } from './periods';
 import { filterPlayersByIds, listMembershipIds } from '../awarding/groups';
 import type { PlayerGroup } from '../records/settings';
 import type { LeaderboardScore, PlayerStats } from '../records/stats';
-import { rankPlayers } from '../scoring/leaderboards';
-import { getWeekPoints } from '../scoring/periods';
 import type { RatedPlayer } from '../teams/members';
 
 export interface GroupLeaderboardRow {

@@ -7,7 +7,7 @@ import {
 } from '@varsity99/core';
 import { useState } from 'react';
 
-import { useGroups } from './useGroups';
+import { useGroups } from '../awards/useGroups';
 
 type SortKey = 'name' | 'ovr';
 

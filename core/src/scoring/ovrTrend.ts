@@ -1,5 +1,5 @@
+import { shiftDate } from './calendar';
 import type { OvrSnapshot } from '../records/stats';
-import { shiftDate } from '../scoring/calendar';
 
 export type DailyOvr = Pick<OvrSnapshot, 'date' | 'ovr'>;
 

@@ -1,5 +1,5 @@
+import { hasCompetitionFeatures } from './permissions';
 import type { Role, Tier } from '../records/team';
-import { hasCompetitionFeatures } from '../teams/permissions';
 
 const CARD_NAMES_BY_ROLE = {
   head: ['invite', 'award', 'ratings', 'leaderboards', 'branding'],

@@ -1,7 +1,7 @@
 import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
 
-import type { TeamColors } from './records/team';
+import type { TeamColors } from '../records/team';
 
 extend([a11yPlugin]);
 

@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useSession } from './useSession';
+import { closeLostTeams } from './useTeamSelection';
 import { signOutAccount } from '../../data/auth';
 import {
   readPendingDeletion,
@@ -9,8 +11,6 @@ import {
 import { verifyPassword } from '../../data/reauthentication';
 import { invokeCallable } from '../../data/requests';
 import { getText } from '../../translations';
-import { useSession } from '../session/useSession';
-import { closeLostTeams } from '../session/useTeamSelection';
 import { useServices, useStores, type Stores } from '../storesContext';
 import { createErrorToast, useAction, type ErrorCode } from '../useAction';
 

@@ -2,7 +2,7 @@ import type { LogoSettings } from '@varsity99/core';
 
 import { saveBranding, type Branding } from '../../data/teams';
 import { useServices } from '../storesContext';
-import { useCurrentTeam } from '../team/currentTeam';
+import { useCurrentTeam } from './currentTeam';
 
 export type { Branding };
 

@@ -1,9 +1,9 @@
+import { buildGroupLeaderboard } from './groupLeaderboard';
 import {
   computeStatsAt,
   createScoredAward,
   parseInstant,
 } from '../../../tests/support/scoringFixtures';
-import { buildGroupLeaderboard } from './groupLeaderboard';
 
 const players = [
   ['a', '2026-10-07', 6],

@@ -1,8 +1,8 @@
 import { compareByName, findMember, type RatedPlayer } from '@varsity99/core';
 
+import { useCurrentTeam } from './currentTeam';
 import { querySeasonStats } from '../../data/stats';
 import { useLiveQuery, type LiveResult } from '../live/useLiveQuery';
-import { useCurrentTeam } from '../team/currentTeam';
 
 /** The players whom a recompute of `seasonId` covers: all who have stats, removed ones included. */
 export function useScoredPlayers(seasonId: string): LiveResult<RatedPlayer[]> {

@@ -1,3 +1,0 @@
-export * from './groupLeaderboard';
-export * from './ovrTrend';
-export * from './posts';

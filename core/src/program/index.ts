@@ -1,7 +1,0 @@
-export * from './graduates';
-export * from './logo';
-export * from './reportGroups';
-export * from './schoolColors';
-export * from './timeZoneList';
-export * from './timeZones';
-export * from './tutorial';

@@ -1,3 +1,0 @@
-export * from './badgePreview';
-export * from './goldCardPoints';
-export * from './noSchoolDates';
