@@ -38,7 +38,7 @@ async function readMembershipId({ userId }) {
 }
 
 function findTeamName() {
-  return screen.findByText('Eagles Football', { includeHiddenElements: true });
+  return screen.findByText('Eagles Football');
 }
 
 describe('the requester', () => {

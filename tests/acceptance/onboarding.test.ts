@@ -46,7 +46,7 @@ test('acceptance 2: a player who joins appears on the roster with OVR 0 and stre
   const team = await createTestTeam(backend);
   await openJoinTeam();
   await submitJoin(team.playerCode);
-  await screen.findByText('Eagles Football', { includeHiddenElements: true });
+  await screen.findByText('How It Works');
 
   await launchApp({ account: team.head });
   await openTab('Roster');
@@ -58,7 +58,8 @@ test('case 16: a code pasted with spaces and in lowercase joins', async () => {
   await openJoinTeam();
   await submitJoin(` ${playerCode.slice(0, 3)} ${playerCode.slice(3)} `.toLowerCase());
 
-  expect(await screen.findByText('Eagles Football', { includeHiddenElements: true })).toBeTruthy();
+  await tapControl(/^Skip/);
+  expect(await screen.findByText('Eagles Football')).toBeVisible();
 });
 
 test('an unknown code shows "Code not found" and keeps the form', async () => {

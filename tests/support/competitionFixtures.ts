@@ -38,11 +38,11 @@ export function createStreakAwards(dayCount) {
   });
 }
 
-/** Creates 900 points in each category, which is OVR 90. */
+/** Creates 1,000 points in each category, which is OVR 90. */
 export function createGoldCardAwards() {
   const time = new Date().toISOString();
   return CATEGORIES.flatMap((category) =>
-    Array(90).fill(createScoredAward(time, 10, { category })),
+    Array(100).fill(createScoredAward(time, 10, { category })),
   );
 }
 

@@ -24,7 +24,7 @@ export function ClaimWaitingScreen({
   const requests = useOwnClaimRequests();
   const request = requests.data?.find((candidate) => candidate.teamId === teamId);
   const [isConfirming, setIsConfirming] = useState(false);
-  useOpenAcceptedTeam((membership) => membership.teamId === teamId);
+  useOpenAcceptedTeam(teamId);
 
   // The listener can deliver a new request after joinTeam has replied.
   const [hasLoadedRequest, setHasLoadedRequest] = useState(false);

@@ -8,15 +8,9 @@ import { Card } from '../../components/layout/Card';
 import { ListRow } from '../../components/layout/ListRow';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import type { ScreenProps } from '../../navigation/routes';
-import { useOpenAcceptedTeam } from '../../stores/claims/useOpenAcceptedTeam';
-import { useOptionalTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 
 export function RoleChoiceScreen({ navigation }: ScreenProps<'RoleChoice'>): ReactElement {
-  const hasTeam = useOptionalTeam() !== null;
-  // Without a team this is the stack's root, so it stays mounted under every other screen.
-  useOpenAcceptedTeam(({ role }) => !hasTeam && role === 'player');
-
   return (
     <ScrollScreen>
       <AppText variant="title" role="heading">

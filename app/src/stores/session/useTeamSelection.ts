@@ -1,4 +1,4 @@
-import type { Membership } from '@varsity99/core';
+import { isHeadCoachRole, type Membership } from '@varsity99/core';
 import { useEffect, useRef } from 'react';
 
 import { eraseCache } from '../../data/offlineCache';
@@ -48,15 +48,21 @@ function detectTeamLoss({ session }: Stores, memberships: readonly Membership[])
     session.setState({ lostTeam: { teamName } });
 }
 
-/** Opens a team to which the head coach has restored a user who has no other. */
-function openRestoredTeam({ session }: Stores, previousMemberships: readonly Membership[]): void {
-  const { teamId, knownTeamIds, openTeam } = session.getState();
-  const restoredMembership = previousMemberships.find(
-    (membership) =>
-      membership.removalReason === 'removed' && knownTeamIds.includes(membership.teamId),
+/** For a user without a team, opens one to which a coach has just admitted or restored them. */
+function openGainedTeam(
+  { session }: Stores,
+  memberships: readonly Membership[],
+  previousMemberships: readonly Membership[],
+): void {
+  // Create Team opens a head coach's new team itself, on its codes.
+  const membership = memberships.find(
+    ({ status, role }) => status === 'active' && !isHeadCoachRole(role),
   );
-  if (teamId !== null || !restoredMembership) return;
-  openTeam(restoredMembership.teamId);
+  const { teamId, openTeam } = session.getState();
+  if (teamId !== null || !membership) return;
+
+  const wasMember = previousMemberships.some(({ id }) => id === membership.id);
+  openTeam(membership.teamId, wasMember ? 'returned' : 'joined');
   session.setState({ lostTeam: null });
 }
 
@@ -73,7 +79,7 @@ export function useTeamSelection(userId: string): LiveResult<string | null> {
     if (!memberships.data) return;
     detectTeamLoss(stores, memberships.data);
     closeLostTeams(stores, userId, listActiveTeamIds(memberships.data));
-    openRestoredTeam(stores, previousMembershipsRef.current);
+    openGainedTeam(stores, memberships, previousMembershipsRef.current);
     previousMembershipsRef.current = memberships.data;
   }, [stores, userId, memberships.data]);
 
