@@ -79,7 +79,7 @@ export function useTeamSelection(userId: string): LiveResult<string | null> {
     if (!memberships.data) return;
     detectTeamLoss(stores, memberships.data);
     closeLostTeams(stores, userId, listActiveTeamIds(memberships.data));
-    openGainedTeam(stores, memberships, previousMembershipsRef.current);
+    openGainedTeam(stores, memberships.data, previousMembershipsRef.current);
     previousMembershipsRef.current = memberships.data;
   }, [stores, userId, memberships.data]);
 
