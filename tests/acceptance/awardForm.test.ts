@@ -2,9 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getSeasonPath } from '@varsity99/core';
 
 import { addMember, addUnclaimedPlayers, createTestTeam } from '../support/teamFixtures';
-import { listAwards, openRoster, writeStats } from './support/awarding';
 import { fillField, openTab, setSwitch, tapControl } from './support/gestures';
+import { launchIntoTab } from './support/navigation';
 import { backend } from './support/phone';
+import { listAwards } from '../support/awardFixtures';
+import { writeStats } from '../support/competitionFixtures';
 
 let team;
 let player;
@@ -15,14 +17,14 @@ beforeEach(async () => {
 });
 
 async function openAwardForm(account) {
-  await openRoster(account);
+  await launchIntoTab(account, 'Roster');
   await tapControl('Award Jordan Lee');
 }
 
 async function submitForm() {
   await tapControl(/^Award \d+ points$/);
   await screen.findByText(/^\+\d+ \w+ to Jordan Lee$/);
-  return listAwards(team);
+  return listAwards(backend, team);
 }
 
 test('acceptance 3: 10 Performance points give Performance 9, OVR 2 and a feed post', async () => {
@@ -110,7 +112,7 @@ test('a note may have 200 characters but not 201', async () => {
 });
 
 test('the form refuses a player’s 5,001st award', async () => {
-  await writeStats(team, player, { awardCount: 5000 });
+  await writeStats(backend, team, player, { awardCount: 5000 });
   await openAwardForm(team.head);
 
   expect(await screen.findByText(/^Jordan Lee has reached this season’s limit/)).toBeVisible();

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { giveAwards } from '../support/awardFixtures';
+import { giveAwards, listAwards } from '../support/awardFixtures';
 import { addMember, createTestTeam } from '../support/teamFixtures';
-import { listAwards } from './support/awarding';
 import { fillField, openTab, submitSignIn, tapControl } from './support/gestures';
 import { setUpNetwork } from './support/network';
 import { resumeFromBackground } from './support/operatingSystem';
@@ -41,7 +40,7 @@ async function submitWithLostReply() {
   network.proxies.firestore.dropNextReply(AWARD_COMMIT);
   await tapControl('Award 5 points');
   await screen.findByText(UNREACHABLE_MESSAGE);
-  expect(await listAwards(team)).toHaveLength(1);
+  expect(await listAwards(backend, team)).toHaveLength(1);
 }
 
 test('an award retried after a refused connection exists once, with its note', async () => {
@@ -50,11 +49,11 @@ test('an award retried after a refused connection exists once, with its note', a
   await tapControl('Award 5 points');
   await screen.findByText(UNREACHABLE_MESSAGE);
   network.restore();
-  expect(await listAwards(team)).toEqual([]);
+  expect(await listAwards(backend, team)).toEqual([]);
   await tapControl('Retry');
 
   await screen.findByText(SUCCESS_TOAST);
-  expect(await listAwards(team)).toMatchObject([{ note: NOTE }]);
+  expect(await listAwards(backend, team)).toMatchObject([{ note: NOTE }]);
 });
 
 test('an award retried on a stalled connection exists once after it is restored', async () => {
@@ -66,7 +65,7 @@ test('an award retried on a stalled connection exists once after it is restored'
   network.restore();
 
   await screen.findByText(SUCCESS_TOAST);
-  expect(await listAwards(team)).toHaveLength(1);
+  expect(await listAwards(backend, team)).toHaveLength(1);
 });
 
 test('a stalled commit that arrives after its retry adds no second award', async () => {
@@ -75,11 +74,11 @@ test('a stalled commit that arrives after its retry adds no second award', async
   await tapControl('Award 5 points');
   await tapControl('Retry');
   await screen.findByText(SUCCESS_TOAST);
-  const expectedAwards = await listAwards(team);
+  const expectedAwards = await listAwards(backend, team);
   await network.proxies.firestore.deliverRequest(await stalledCommit);
 
   expect(expectedAwards).toHaveLength(1);
-  expect(await listAwards(team)).toEqual(expectedAwards);
+  expect(await listAwards(backend, team)).toEqual(expectedAwards);
 });
 
 test('case 13: Retry after a lost reply leaves one award and shows a success toast', async () => {
@@ -87,7 +86,7 @@ test('case 13: Retry after a lost reply leaves one award and shows a success toa
   await tapControl('Retry');
 
   expect(await screen.findByText(SUCCESS_TOAST)).toBeOnTheScreen();
-  expect(await listAwards(team)).toHaveLength(1);
+  expect(await listAwards(backend, team)).toHaveLength(1);
 });
 
 test('a form edited after a lost reply saves nothing more, and says what was saved', async () => {
@@ -96,7 +95,7 @@ test('a form edited after a lost reply saves nothing more, and says what was sav
   await tapControl('Award 6 points');
 
   expect(await screen.findByText(/already.*\+5 Performance to Jordan Lee/i)).toBeOnTheScreen();
-  expect(await listAwards(team)).toMatchObject([{ points: 5 }]);
+  expect(await listAwards(backend, team)).toMatchObject([{ points: 5 }]);
 });
 
 test('an Undo whose reply is lost succeeds on Retry', async () => {
@@ -108,7 +107,7 @@ test('an Undo whose reply is lost succeeds on Retry', async () => {
   await tapControl('Retry');
 
   await screen.findByText('Award undone');
-  expect(await listAwards(team)).toMatchObject([{ revokedAt: expect.any(Number) }]);
+  expect(await listAwards(backend, team)).toMatchObject([{ revokedAt: expect.any(Number) }]);
 });
 
 test('a stalled sign-in shows a spinner, then a Retry that signs in', async () => {

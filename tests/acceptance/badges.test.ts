@@ -8,6 +8,7 @@ import {
 } from '../support/competitionFixtures';
 import { addMember, createTestTeam } from '../support/teamFixtures';
 import { openTab, tapControl } from './support/gestures';
+import { launchIntoTab } from './support/navigation';
 import { backend, launchApp, quitApp } from './support/phone';
 
 let team;
@@ -19,8 +20,7 @@ beforeEach(async () => {
 });
 
 async function openOwnProfile() {
-  await launchApp({ account: player });
-  await openTab('Me');
+  await launchIntoTab(player, 'Me');
   await screen.findByLabelText('OVR trend');
 }
 

@@ -5,8 +5,9 @@ import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'ex
 import { Linking, processColor } from 'react-native';
 
 import { addMember, createTestTeam, readTeam } from '../support/teamFixtures';
+import { expectText } from './support/assertions';
 import { fillField, tapControl } from './support/gestures';
-import { expectText, launchIntoSettings } from './support/menus';
+import { launchIntoSettings } from './support/navigation';
 import { backend, launchApp } from './support/phone';
 
 jest.mock('expo-image-picker', () => ({

@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { addUnclaimedPlayers, createTestTeam, markRemoved } from '../support/teamFixtures';
 import {
-  createGroup,
-  listRecipientIds,
+  addUnclaimedPlayers,
+  createTestTeam,
   listSortedIds,
-  openRoster,
-  writeSettingsList,
-  writeStats,
-} from './support/awarding';
+  markRemoved,
+} from '../support/teamFixtures';
 import { fillField, tapControl } from './support/gestures';
+import { launchIntoTab } from './support/navigation';
 import { backend } from './support/phone';
+import { listRecipientIds } from '../support/awardFixtures';
+import { writeStats } from '../support/competitionFixtures';
+import { createGroup, writeSettingsList } from '../support/settingsFixtures';
 
 let team;
 let varsityPlayers;
@@ -19,8 +20,8 @@ let services;
 beforeEach(async () => {
   team = await createTestTeam(backend);
   varsityPlayers = (await addUnclaimedPlayers(backend, team, 5)).slice(0, 3);
-  await writeSettingsList(team, 'groups', [createGroup('Varsity', varsityPlayers)]);
-  services = await openRoster(team.head);
+  await writeSettingsList(backend, team, 'groups', [createGroup('Varsity', varsityPlayers)]);
+  services = await launchIntoTab(team.head, 'Roster');
 });
 
 test('a whole group takes four taps from Roster', async () => {
@@ -30,7 +31,7 @@ test('a whole group takes four taps from Roster', async () => {
   await tapControl('Award +2 Morning lift to 3 players');
 
   await screen.findByText('+2 Performance to 3 players');
-  expect(await listRecipientIds(team)).toEqual(listSortedIds(varsityPlayers));
+  expect(await listRecipientIds(backend, team)).toEqual(listSortedIds(varsityPlayers));
 });
 
 describe('with a group selected', () => {
@@ -46,7 +47,7 @@ describe('with a group selected', () => {
     await tapControl('Award +2 Morning lift to 1 player');
 
     await screen.findByText('+2 Performance to Player 001');
-    expect(await listRecipientIds(team)).toEqual([varsityPlayers[0].membershipId]);
+    expect(await listRecipientIds(backend, team)).toEqual([varsityPlayers[0].membershipId]);
   });
 
   test('a second selection is a second award', async () => {
@@ -57,7 +58,7 @@ describe('with a group selected', () => {
     await tapControl(/^Award .* to 3 players$/);
 
     await screen.findByText('+4 Citizen to 3 players');
-    expect(await listRecipientIds(team)).toHaveLength(6);
+    expect(await listRecipientIds(backend, team)).toHaveLength(6);
   });
 
   test('Custom award opens the form with the selection', async () => {
@@ -76,7 +77,7 @@ describe('with a group selected', () => {
     ['Connect to award points', () => services.connectivity.setOffline(true)],
     [
       'Player 002 has reached this season’s limit of 5000 awards.',
-      () => writeStats(team, varsityPlayers[1], { awardCount: 5000 }),
+      () => writeStats(backend, team, varsityPlayers[1], { awardCount: 5000 }),
     ],
   ])('the award is disabled with "%s"', async (expectedText, applyCause) => {
     await tapControl('+2 Morning lift', 'radio');

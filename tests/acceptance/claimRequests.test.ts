@@ -12,7 +12,8 @@ import {
   listClaimRequests,
   readTeam,
 } from '../support/teamFixtures';
-import { fillField, openTab, tapControl } from './support/gestures';
+import { fillField, tapControl } from './support/gestures';
+import { launchIntoTab } from './support/navigation';
 import { backend, launchApp } from './support/phone';
 
 const resolveClaimRequests = backend.bindCallable(
@@ -60,8 +61,7 @@ describe('the requester', () => {
     await submitDecision(account, 'link');
     await findTeamName();
 
-    await launchApp({ account });
-    await openTab('Me');
+    await launchIntoTab(account, 'Me');
     expect(await screen.findByLabelText('Performance 9')).toBeOnTheScreen();
   });
 
@@ -128,8 +128,7 @@ describe('the coach', () => {
     for (const displayName of displayNames) {
       accounts.push(await addClaimRequest(backend, team, { displayName }));
     }
-    await launchApp({ account: team.head });
-    await openTab('Roster');
+    await launchIntoTab(team.head, 'Roster');
     await tapControl(/waiting to join/);
     return accounts;
   }
@@ -201,8 +200,7 @@ describe('the coach', () => {
 
 test('a teacher’s Roster shows no requests', async () => {
   await addClaimRequest(backend, team);
-  await launchApp({ account: await addMember(backend, team, 'teacher') });
-  await openTab('Roster');
+  await launchIntoTab(await addMember(backend, team, 'teacher'), 'Roster');
 
   await screen.findByText('Player 001');
   expect(screen.queryByText(/waiting to join/)).toBeNull();

@@ -1,13 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getReactionId, getSeasonPath } from '@varsity99/core';
+import { getSeasonPath } from '@varsity99/core';
 
 import { getCollection } from '../../functions/src/common/collections';
 import { listPosts } from '../support/awardFixtures';
-import { addLedgerAwards, createStreakAwards, writePosts } from '../support/competitionFixtures';
+import { addLedgerAwards, createStreakAwards } from '../support/competitionFixtures';
 import { closeSeason } from '../support/seasonFixtures';
 import { addMember, createTestTeam } from '../support/teamFixtures';
 import { tapControl } from './support/gestures';
 import { backend, launchApp } from './support/phone';
+import { writePosts, writeReaction } from '../support/postFixtures';
 
 let team;
 let player;
@@ -38,14 +39,8 @@ describe('on an award post', () => {
     await screen.findByText(note);
   }
 
-  function addReaction({ membershipId }) {
-    return getCollection(backend.db, getSeasonPath(team, 'reactions'))
-      .doc(getReactionId(post.id, membershipId))
-      .set({ awardId: post.id, membershipId, createdAt: Date.now() });
-  }
-
   test('a clap counts at once, and not again when the trigger catches up', async () => {
-    await addReaction(team.head);
+    await writeReaction(backend, team, team.head, post.id);
     await launchApp({ account: player });
     await tapControl('Clap, 1 clap');
     expect(screen.getByLabelText('Remove your clap, 2 claps')).toBeVisible();
@@ -55,7 +50,10 @@ describe('on an award post', () => {
   });
 
   test('an earlier clap is removed at once, and not again when the trigger catches up', async () => {
-    await Promise.all([addReaction(team.head), addReaction(player)]);
+    await Promise.all([
+      writeReaction(backend, team, team.head, post.id),
+      writeReaction(backend, team, player, post.id),
+    ]);
     await launchApp({ account: player });
     await tapControl('Remove your clap, 2 claps');
     expect(screen.getByLabelText('Clap, 1 clap')).toBeVisible();
@@ -69,7 +67,7 @@ describe('on an award post', () => {
     await tapControl('Clap, 0 claps');
     await tapControl('Remove your clap, 1 clap');
     await tapControl('Clap, 0 claps');
-    await addReaction(team.head);
+    await writeReaction(backend, team, team.head, post.id);
 
     await waitForStoredCount(2);
     expect(await screen.findByLabelText('Remove your clap, 2 claps')).toBeVisible();

@@ -1,12 +1,14 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getRootPath } from '@varsity99/core';
 
 import { handleDeleteTeam } from '../../functions/src/teams/deleteTeam';
 import { addMember, createTestTeam, readMember, readTeam } from '../support/teamFixtures';
+import { expectText } from './support/assertions';
 import { fillField, tapControl } from './support/gestures';
-import { expectText, launchIntoSettings } from './support/menus';
+import { launchIntoSettings } from './support/navigation';
+import { dumpStorage } from './support/operatingSystem';
 import { backend, launchApp } from './support/phone';
+import { expectDeletedAuthRecord } from '../support/deletionFixtures';
 
 const originalFetch = globalThis.fetch;
 
@@ -40,14 +42,9 @@ async function submitAccountDeletion(password = player.password) {
 
 async function expectAccountDeleted() {
   await expectText('Welcome back');
-  await expect(backend.auth.getUser(player.userId)).rejects.toMatchObject({
-    code: 'auth/user-not-found',
-  });
+  await expectDeletedAuthRecord(backend, player);
   expect(await backend.readRecord(getRootPath('users'), player.userId)).toBeUndefined();
-  await waitFor(async () => {
-    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    expect(JSON.stringify(entries)).not.toContain(player.userId);
-  });
+  await waitFor(async () => expect(await dumpStorage()).not.toContain(player.userId));
 }
 
 async function typeTeamName(teamName) {

@@ -1,17 +1,22 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getSeasonPath, ZERO_STATS } from '@varsity99/core';
 import { millisecondsInDay } from 'date-fns/constants';
 import { subDays } from 'date-fns/subDays';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
-import { getCollection } from '../../functions/src/common/collections';
-import { writeAwards } from '../support/awardFixtures';
+import { listRecipientIds, writeAwards } from '../support/awardFixtures';
 import { closeSeason } from '../support/seasonFixtures';
-import { addMember, addUnclaimedPlayers, createTestTeam } from '../support/teamFixtures';
-import { openTab, tapControl } from './support/gestures';
-import { backend, launchApp } from './support/phone';
+import {
+  addMember,
+  addUnclaimedPlayers,
+  createTestTeam,
+  listSortedIds,
+} from '../support/teamFixtures';
+import { tapControl } from './support/gestures';
+import { launchIntoTab } from './support/navigation';
+import { backend } from './support/phone';
 import { waitForSharedFile } from './support/shareSheet';
+import { writeStats } from '../support/competitionFixtures';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
@@ -37,31 +42,21 @@ describe('a coach', () => {
       streakExpiresAt: now + millisecondsInDay / 2,
     };
     const oldStats = { lastIndividualAwardAt: subDays(now, 12).getTime() };
-    const statsCollection = getCollection(backend.db, getSeasonPath(team, 'playerSeasonStats'));
     for (const [index, stats] of [recentStats, recentStats, oldStats].entries()) {
-      const { membershipId } = players[index];
-      await statsCollection.doc(membershipId).set({ ...ZERO_STATS, ...stats, membershipId });
+      await writeStats(backend, team, players[index], stats);
     }
-  }
-
-  async function openInsights() {
-    await launchApp({ account: team.head });
-    await openTab('Insights');
   }
 
   async function expectSubmittedRecipients(expectedPlayers) {
     await tapControl(/^Award \d+ points/);
-    await waitFor(async () => {
-      const awards = await backend.listRecords(getSeasonPath(team, 'awards'));
-      expect(awards.map((award) => award.playerMembershipId).sort()).toEqual(
-        expectedPlayers.map((player) => player.membershipId).sort(),
-      );
-    });
+    await waitFor(async () =>
+      expect(await listRecipientIds(backend, team)).toEqual(listSortedIds(expectedPlayers)),
+    );
   }
 
   test('sees the week’s recognition and balance, and awards every expiring streak', async () => {
     await createTeamWithStats();
-    await openInsights();
+    await launchIntoTab(team.head, 'Insights');
 
     expect(await screen.findByText('2 of 5 recognized this week')).toBeVisible();
     expect(screen.getByLabelText('Performance: 12 points, 60%')).toBeVisible();
@@ -72,7 +67,7 @@ describe('a coach', () => {
 
   test('awards an overlooked player, and adds one of the form’s three suggestions', async () => {
     await createTeamWithStats();
-    await openInsights();
+    await launchIntoTab(team.head, 'Insights');
     await tapControl('Award Player 004');
 
     expect(await screen.findAllByRole('button', { name: /^Add Player/ })).toHaveLength(3);
@@ -84,7 +79,7 @@ describe('a coach', () => {
 
   test('sees no streaks on the Awards tier', async () => {
     await createTeamWithStats('awards');
-    await openInsights();
+    await launchIntoTab(team.head, 'Insights');
 
     await screen.findByText('Due for recognition');
     expect(screen.queryByText(/streak/i)).toBeNull();
@@ -93,7 +88,7 @@ describe('a coach', () => {
   test('sees a closed season’s totals, with no Award button', async () => {
     await createTeamWithStats();
     await closeSeason(backend, team, Date.now());
-    await openInsights();
+    await launchIntoTab(team.head, 'Insights');
 
     await screen.findByText(/of 5 recognized this season/);
     expect(screen.queryByRole('button', { name: /^Award / })).toBeNull();
@@ -109,8 +104,7 @@ describe('a player', () => {
     for (const category of ['performance', 'classroom', 'program']) {
       await writeAwards(backend, team, [player], { category });
     }
-    services = await launchApp({ account: player });
-    await openTab('Me');
+    services = await launchIntoTab(player, 'Me');
     await screen.findByText('+7 OVR this week');
   });
 

@@ -4,7 +4,7 @@ import { Linking, Share } from 'react-native';
 
 import { readJoinCode } from '../../functions/src/codes/joinCodes';
 import { addMember, createTestTeam } from '../support/teamFixtures';
-import { fillField, submitSignUp, tapControl } from './support/gestures';
+import { fillField, submitJoin, submitSignUp, tapControl, tapControls } from './support/gestures';
 import { setUpNetwork } from './support/network';
 import { openLink } from './support/operatingSystem';
 import { backend } from './support/phone';
@@ -18,8 +18,7 @@ beforeEach(async () => {
 
 async function openTeamCodes(account = team.head) {
   await network.launchApp({ account });
-  await tapControl('Settings');
-  await tapControl(/Team codes/);
+  await tapControls('Settings', /Team codes/);
 }
 
 async function readCode(codeType) {
@@ -45,9 +44,7 @@ test('acceptance 11: after the player code is regenerated, the old one shows "Co
 
   await network.launchApp({ account: await backend.createAccount() });
   await tapControl(/Join with a code/);
-  await fillField('Team code', team.playerCode);
-  await fillField('Your name', 'Jordan Lee');
-  await tapControl('Join team');
+  await submitJoin(team.playerCode);
   expect(await screen.findByText('Code not found')).toBeVisible();
 });
 

@@ -1,21 +1,22 @@
-import { randomUUID } from 'node:crypto';
-
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { getTeamDate, getWeekStartDate, shiftDate } from '@varsity99/core';
 
 import { storeSeasonLeaderboards } from '../../functions/src/leaderboards/storeSeasonLeaderboards';
-import { addLedgerAwards, getMiddayTimeZone } from '../support/competitionFixtures';
+import { addLedgerAwards } from '../support/competitionFixtures';
 import { createScoredAward, parseInstant } from '../support/scoringFixtures';
 import {
   addMember,
   addUnclaimedPlayers,
   createTestTeam,
+  getMiddayTimeZone,
   markRemoved,
 } from '../support/teamFixtures';
 import { openTab, tapControl } from './support/gestures';
+import { launchIntoTab } from './support/navigation';
 import { setUpNetwork } from './support/network';
-import { backend, launchApp, quitApp } from './support/phone';
+import { backend, quitApp } from './support/phone';
 import { setPhoneClock } from './support/phoneClock';
+import { createGroup, writeSettingsList } from '../support/settingsFixtures';
 
 let team;
 let viewer;
@@ -23,11 +24,6 @@ let viewer;
 function addPoints(player, time, points, overrides) {
   const award = createScoredAward(time, points, overrides);
   return addLedgerAwards(backend, team, player, [award], award.createdAt);
-}
-
-async function openLeaderboards() {
-  await launchApp({ account: viewer });
-  await openTab('Leaderboards');
 }
 
 function listRowLabels(container = screen) {
@@ -51,7 +47,7 @@ describe('with 12 players who have points today', () => {
     const time = new Date().toISOString();
     await Promise.all(teammates.map((teammate) => addPoints(teammate, time, 5)));
     await addPoints(viewer, time, 1);
-    await openLeaderboards();
+    await launchIntoTab(viewer, 'Leaderboards');
   });
 
   test('acceptance 8: Daily shows ranks 1 to 10, and pins the viewer as 12', async () => {
@@ -84,16 +80,10 @@ describe('on a Tuesday, after awards on Friday and Monday', () => {
     await addPoints(teammate, monday, 2);
     await addPoints(viewer, monday, 9, { category: 'citizen' });
     await storeSeasonLeaderboards(backend.db, team, parseInstant(tuesday));
-    await backend.db.doc(`teams/${team.teamId}/settings/groups`).set({
-      groups: [
-        { id: randomUUID(), name: 'Line', membershipIds: [teammate.membershipId] },
-        {
-          id: randomUUID(),
-          name: 'Varsity',
-          membershipIds: [teammate.membershipId, viewer.membershipId],
-        },
-      ],
-    });
+    await writeSettingsList(backend, team, 'groups', [
+      createGroup('Line', [teammate]),
+      createGroup('Varsity', [teammate, viewer]),
+    ]);
     setPhoneClock(tuesday);
   });
 
@@ -111,26 +101,26 @@ describe('on a Tuesday, after awards on Friday and Monday', () => {
     [['Category', 'Citizen'], ['Rank 1, Jordan Lee, rating 8, You']],
     [['Season'], ['Rank 1, Player 001, OVR 3', 'Rank 2, Jordan Lee, OVR 2, You']],
   ])('%j ranks by its own value', async (optionLabels, expectedLabels) => {
-    await openLeaderboards();
+    await launchIntoTab(viewer, 'Leaderboards');
     for (const label of optionLabels) await tapControl(label, 'radio');
     await expectRows(expectedLabels);
   });
 
   test('a viewer without points in the category is pinned as not ranked', async () => {
-    await openLeaderboards();
+    await launchIntoTab(viewer, 'Leaderboards');
     await tapControl('Category', 'radio');
     expect(await screen.findByTestId('pinned-row')).toHaveTextContent(/Not ranked/);
   });
 
   test('an expired board is not shown as Yesterday', async () => {
     setPhoneClock(wednesday);
-    await openLeaderboards();
+    await launchIntoTab(viewer, 'Leaderboards');
     await tapControl('Yesterday', 'radio');
     expect(await screen.findByText('No points this period')).toBeVisible();
   });
 
   test('a row opens the player’s profile', async () => {
-    await openLeaderboards();
+    await launchIntoTab(viewer, 'Leaderboards');
     await tapControl('Season', 'radio');
     await tapControl(/^Rank 1, Player 001/);
     expect(await screen.findByLabelText('Performance 11')).toBeVisible();
@@ -140,7 +130,7 @@ describe('on a Tuesday, after awards on Friday and Monday', () => {
     const network = setUpNetwork();
 
     test('live and stored boards show from the cache', async () => {
-      await openLeaderboards();
+      await launchIntoTab(viewer, 'Leaderboards');
       await tapControl('Yesterday', 'radio');
       await screen.findByLabelText(/^Rank 1/);
       await quitApp();

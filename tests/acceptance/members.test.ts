@@ -3,9 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { handleRestoreMember } from '../../functions/src/members/restoreMember';
 import { readRevocationTimes, writeAwards } from '../support/awardFixtures';
 import { addMember, createTestTeam, markRemoved, readMember } from '../support/teamFixtures';
-import { fillField, openTab, tapControl } from './support/gestures';
-import { expectText, launchIntoSettings } from './support/menus';
-import { backend, launchApp } from './support/phone';
+import { expectText } from './support/assertions';
+import { fillField, tapControl } from './support/gestures';
+import { launchIntoSettings, launchIntoTab } from './support/navigation';
+import { backend } from './support/phone';
 
 let team;
 let player;
@@ -18,8 +19,7 @@ beforeEach(async () => {
 });
 
 async function openPlayerProfile(account) {
-  await launchApp({ account });
-  await openTab('Roster');
+  await launchIntoTab(account, 'Roster');
   await tapControl(/^Jordan Lee, OVR/);
 }
 

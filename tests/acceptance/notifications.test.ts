@@ -5,11 +5,11 @@ import { Linking, Platform } from 'react-native';
 import { invokeCallable } from '../../app/src/data/requests';
 import { FakePushService } from '../../dev/FakePushService';
 import { addMember, createTestTeam, markRemoved } from '../support/teamFixtures';
-import { setSwitch, tapControl } from './support/gestures';
+import { setSwitch, submitSignOut, tapControl } from './support/gestures';
 import { setUpNetwork } from './support/network';
 import { dumpStorage, resumeFromBackground } from './support/operatingSystem';
 import { backend, quitApp } from './support/phone';
-import { pickReminderTime, submitSignOut } from './support/settingsGestures';
+import { pickReminderTime } from './support/timePicker';
 
 const NOTIFICATION = { title: 'Eagles Football', body: 'Who earned it today?', tab: 'Roster' };
 const FAILURE_MESSAGE = /^Couldn’t turn on notifications/;

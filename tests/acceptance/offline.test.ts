@@ -4,11 +4,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { writeCache } from '../../app/src/data/offlineCache';
 import { giveAwards } from '../support/awardFixtures';
 import { addMember, createTestTeam, markRemoved } from '../support/teamFixtures';
-import { openTab, submitSignIn, tapControl } from './support/gestures';
+import { openTab, submitSignIn, submitSignOut, tapControl } from './support/gestures';
 import { setUpNetwork } from './support/network';
 import { dumpStorage } from './support/operatingSystem';
 import { backend, quitApp } from './support/phone';
-import { submitSignOut } from './support/settingsGestures';
 
 const NOTE = 'New squat record';
 const OFFLINE_BANNER = 'Offline – showing saved data';

@@ -2,16 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { getRootPath } from '@varsity99/core';
 
 import { addUnclaimedPlayers, createTestTeam } from '../support/teamFixtures';
-import { fillField, openTab, submitSignUp, tapControl } from './support/gestures';
+import { fillField, openTab, submitJoin, submitSignUp, tapControl } from './support/gestures';
+import { launchIntoTab } from './support/navigation';
 import { backend, launchApp } from './support/phone';
 
 const JOIN_CODE = /^[A-HJ-NP-Z2-9]{6}$/;
-
-async function submitJoin(code, displayName = 'Jordan Lee') {
-  await fillField('Team code', code);
-  await fillField('Your name', displayName);
-  await tapControl('Join team');
-}
 
 async function openJoinTeam() {
   await launchApp({ account: await backend.createAccount() });
@@ -48,8 +43,7 @@ test('acceptance 2: a player who joins appears on the roster with OVR 0 and stre
   await submitJoin(team.playerCode);
   await screen.findByText('How It Works');
 
-  await launchApp({ account: team.head });
-  await openTab('Roster');
+  await launchIntoTab(team.head, 'Roster');
   expect(await screen.findByLabelText(/^Jordan Lee, OVR 0, streak 0/)).toBeVisible();
 });
 

@@ -1,11 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { addLedgerAwards, writePosts } from '../support/competitionFixtures';
+import { addLedgerAwards } from '../support/competitionFixtures';
+import { writePosts } from '../support/postFixtures';
 import { createScoredAward } from '../support/scoringFixtures';
 import { closeSeason } from '../support/seasonFixtures';
 import { addMember, createTestTeam } from '../support/teamFixtures';
-import { openTab, tapControl } from './support/gestures';
-import { backend, launchApp } from './support/phone';
+import { tapControl } from './support/gestures';
+import { launchIntoTab } from './support/navigation';
+import { backend } from './support/phone';
 
 let team;
 let player;
@@ -20,8 +22,7 @@ beforeEach(async () => {
 });
 
 async function openProfile(account) {
-  await launchApp({ account });
-  await openTab('Roster');
+  await launchIntoTab(account, 'Roster');
   await tapControl(/^Jordan Lee, OVR/);
   await screen.findByText('Public note');
 }

@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getSeasonPath, getTeamPath } from '@varsity99/core';
+import { getTeamPath } from '@varsity99/core';
 
-import { giveAwards, readRevocationTimes } from '../support/awardFixtures';
+import { giveAwards, listAwards, readRevocationTimes } from '../support/awardFixtures';
 import { closeSeason } from '../support/seasonFixtures';
 import { addMember, addUnclaimedPlayers, createTestTeam } from '../support/teamFixtures';
-import { openTab, tapControl } from './support/gestures';
+import { openTab, tapControl, tapControls } from './support/gestures';
+import { launchIntoTab } from './support/navigation';
 import { backend, launchApp } from './support/phone';
 
 const EMPTY_FEED_TEXT = 'No recognition yet — staff awards appear here';
@@ -19,10 +20,6 @@ beforeEach(async () => {
   assistant = await addMember(backend, team, 'assistant');
 });
 
-async function tapControls(...names) {
-  for (const name of names) await tapControl(name);
-}
-
 async function listRevokedIndexes(awards) {
   const revocationTimes = await readRevocationTimes(backend, awards);
   return revocationTimes.flatMap((revokedAt, index) => (revokedAt === null ? [] : index));
@@ -32,8 +29,7 @@ test('acceptance 5: a revoked award leaves the feed, and the ratings return', as
   const giverMembershipId = assistant.membershipId;
   await giveAwards(backend, team, [players[0]], { note: 'Kept award' });
   await giveAwards(backend, team, [players[0]], { giverMembershipId, points: 9, note: 'Mistake' });
-  await launchApp({ account: assistant });
-  await openTab('Roster');
+  await launchIntoTab(assistant, 'Roster');
   await screen.findByLabelText(/^Player 001, OVR 4/);
   await openTab('Feed');
   await tapControls('Options for +9 Performance to Player 001', 'Revoke award', 'Revoke');
@@ -78,13 +74,12 @@ test('revoking a team award from a profile affects that player only', async () =
 });
 
 test('Undo on the toast revokes the whole batch', async () => {
-  await launchApp({ account: assistant });
-  await openTab('Roster');
+  await launchIntoTab(assistant, 'Roster');
   await tapControls(/^Player 001, OVR/, 'Award', 'Choose players', 'Select all', 'Done');
   await tapControls('Award 5 points', 'Undo');
 
   expect(await screen.findByText('Award undone')).toBeOnTheScreen();
-  const awards = await backend.listRecords(getSeasonPath(team, 'awards'));
+  const awards = await listAwards(backend, team);
   expect(await listRevokedIndexes(awards)).toHaveLength(6);
 });
 

@@ -2,10 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getDocs, onSnapshot } from 'firebase/firestore';
 import { View } from 'react-native';
 
-import { addLedgerAwards, createStreakAwards, writePosts } from '../support/competitionFixtures';
+import { addLedgerAwards, createStreakAwards } from '../support/competitionFixtures';
 import { addMember, createTestTeam } from '../support/teamFixtures';
 import { openTab } from './support/gestures';
 import { backend, launchApp } from './support/phone';
+import { writePosts } from '../support/postFixtures';
 
 jest.mock('firebase/firestore', () => {
   const firestore = jest.requireActual('firebase/firestore');

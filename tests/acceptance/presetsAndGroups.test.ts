@@ -3,11 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_PRESETS } from '@varsity99/core';
 
-import { deleteMemberEntry } from '../support/seasonFixtures';
 import { addMember, addUnclaimedPlayers, createTestTeam } from '../support/teamFixtures';
-import { createGroup, openRoster, readSettingsList, writeSettingsList } from './support/awarding';
 import { fillField, tapControl } from './support/gestures';
+import { launchIntoTab } from './support/navigation';
 import { backend } from './support/phone';
+import { deleteMemberEntry } from '../support/deletionFixtures';
+import { createGroup, readSettingsList, writeSettingsList } from '../support/settingsFixtures';
 
 let team;
 let players;
@@ -18,7 +19,7 @@ beforeEach(async () => {
 });
 
 test('an assistant cannot edit presets or groups', async () => {
-  await openRoster(await addMember(backend, team, 'assistant'));
+  await launchIntoTab(await addMember(backend, team, 'assistant'), 'Roster');
 
   await screen.findByText('+2 Morning lift');
   expect(screen.queryByRole('button', { name: /^Edit (presets|groups)$/ })).toBeNull();
@@ -26,14 +27,14 @@ test('an assistant cannot edit presets or groups', async () => {
 
 describe('presets', () => {
   beforeEach(async () => {
-    await openRoster(team.head);
+    await launchIntoTab(team.head, 'Roster');
     await tapControl('Edit presets');
   });
 
   async function savePreset() {
     await tapControl('Save preset');
     await screen.findByText('Preset saved');
-    return readSettingsList(team, 'presets');
+    return readSettingsList(backend, team, 'presets');
   }
 
   test('the twentieth preset is saved, and no more can be added', async () => {
@@ -42,7 +43,7 @@ describe('presets', () => {
       id: randomUUID(),
       name: `Preset ${index}`,
     }));
-    await writeSettingsList(team, 'presets', presets);
+    await writeSettingsList(backend, team, 'presets', presets);
     await tapControl('Add preset');
     await fillField('Preset name', '  Film   study ');
     await tapControl('Program', 'radio');
@@ -65,7 +66,7 @@ describe('presets', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Save preset' }));
 
     expect(await screen.findByText(expectedText)).toBeVisible();
-    expect(await readSettingsList(team, 'presets')).toMatchObject(DEFAULT_PRESETS);
+    expect(await readSettingsList(backend, team, 'presets')).toMatchObject(DEFAULT_PRESETS);
   });
 
   test('a private preset stays private in another category', async () => {
@@ -86,7 +87,9 @@ describe('presets', () => {
     await tapControl('Delete');
 
     await screen.findByText('10 of 20 presets');
-    expect(await readSettingsList(team, 'presets')).toMatchObject(DEFAULT_PRESETS.slice(1));
+    expect(await readSettingsList(backend, team, 'presets')).toMatchObject(
+      DEFAULT_PRESETS.slice(1),
+    );
   });
 
   test('leaving an edited preset asks first', async () => {
@@ -100,15 +103,15 @@ describe('presets', () => {
 
 describe('groups', () => {
   async function openGroups(groups) {
-    await writeSettingsList(team, 'groups', groups);
-    await openRoster(team.head);
+    await writeSettingsList(backend, team, 'groups', groups);
+    await launchIntoTab(team.head, 'Roster');
     await tapControl('Edit groups');
   }
 
   async function saveGroup() {
     await tapControl('Save group');
     await screen.findByText('Group saved');
-    return readSettingsList(team, 'groups');
+    return readSettingsList(backend, team, 'groups');
   }
 
   test('a group needs a valid name and a player', async () => {
@@ -119,7 +122,7 @@ describe('groups', () => {
 
     expect(await screen.findByText('Use 2 to 30 characters')).toBeVisible();
     expect(screen.getByText('Pick at least one player')).toBeVisible();
-    expect(await readSettingsList(team, 'groups')).toEqual([]);
+    expect(await readSettingsList(backend, team, 'groups')).toEqual([]);
   });
 
   test('saving a new group drops a deleted member from the others', async () => {
@@ -143,7 +146,7 @@ describe('groups', () => {
     await openGroups([varsity]);
     await tapControl('Varsity, 2 players');
     await tapControl('Player 003', 'checkbox');
-    await writeSettingsList(team, 'groups', [varsity, seniors]);
+    await writeSettingsList(backend, team, 'groups', [varsity, seniors]);
 
     expect(await saveGroup()).toEqual([
       { ...varsity, membershipIds: [players[1].membershipId] },
@@ -158,6 +161,6 @@ describe('groups', () => {
     await tapControl('Delete');
 
     await screen.findByText('No groups yet');
-    expect(await readSettingsList(team, 'groups')).toEqual([]);
+    expect(await readSettingsList(backend, team, 'groups')).toEqual([]);
   });
 });

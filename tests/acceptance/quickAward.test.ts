@@ -3,18 +3,13 @@ import { AppState } from 'react-native';
 
 import { saveAwardBatch, revokeOwnAwards } from '../../app/src/data/awards';
 import { RequestError } from '../../app/src/data/errors';
-import { addUnclaimedPlayers, createTestTeam } from '../support/teamFixtures';
-import {
-  listAwards,
-  listRecipientIds,
-  listSortedIds,
-  openRoster,
-  readSettingsList,
-  writeSettingsList,
-  writeStats,
-} from './support/awarding';
+import { addUnclaimedPlayers, createTestTeam, listSortedIds } from '../support/teamFixtures';
 import { fillField, openTab, tapControl } from './support/gestures';
+import { launchIntoTab } from './support/navigation';
 import { backend } from './support/phone';
+import { listAwards, listRecipientIds } from '../support/awardFixtures';
+import { writeStats } from '../support/competitionFixtures';
+import { readSettingsList, writeSettingsList } from '../support/settingsFixtures';
 
 // The real functions run, unless a test delays or fails one call.
 jest.mock('../../app/src/data/awards', () => ({
@@ -37,7 +32,7 @@ beforeEach(async () => {
 });
 
 async function armPreset() {
-  const services = await openRoster(team.head);
+  const services = await launchIntoTab(team.head, 'Roster');
   await tapControl('+2 Morning lift', 'radio');
   await screen.findByText(ARMED_HINT);
   return services;
@@ -56,8 +51,8 @@ test('an armed preset takes one tap per player', async () => {
   for (const player of players) await tapPlayer(player);
 
   await waitForAwardedRows(3);
-  expect(await listRecipientIds(team)).toEqual(listSortedIds(players));
-  expect(await listAwards(team)).toMatchObject(
+  expect(await listRecipientIds(backend, team)).toEqual(listSortedIds(players));
+  expect(await listAwards(backend, team)).toMatchObject(
     Array(3).fill({
       category: 'performance',
       points: 2,
@@ -69,12 +64,14 @@ test('an armed preset takes one tap per player', async () => {
 });
 
 test('a private preset gives a private award', async () => {
-  await openRoster(team.head);
+  await launchIntoTab(team.head, 'Roster');
   await tapControl('+2 Study hall', 'radio');
   await tapControl('Award +2 Study hall to Player 001');
 
   await waitForAwardedRows(1);
-  expect(await listAwards(team)).toMatchObject([{ category: 'classroom', isPublic: false }]);
+  expect(await listAwards(backend, team)).toMatchObject([
+    { category: 'classroom', isPublic: false },
+  ]);
 });
 
 test('taps made while another is in flight are neither blocked nor lost', async () => {
@@ -91,7 +88,7 @@ test('taps made while another is in flight are neither blocked nor lost', async 
   expect(screen.getByLabelText('Saving award to Player 001')).toBeOnTheScreen();
   resumeRequest();
   await screen.findByText('Awarded +2 × 2');
-  expect(await listRecipientIds(team)).toEqual(listSortedIds([players[0], ...players]));
+  expect(await listRecipientIds(backend, team)).toEqual(listSortedIds([players[0], ...players]));
 });
 
 test('case 13: Retry on a row whose reply was lost leaves one award', async () => {
@@ -105,7 +102,7 @@ test('case 13: Retry on a row whose reply was lost leaves one award', async () =
   await tapControl('Retry award to Player 001');
 
   await waitForAwardedRows(1);
-  expect(await listAwards(team)).toHaveLength(1);
+  expect(await listAwards(backend, team)).toHaveLength(1);
 });
 
 test('a failed tap outlasts its row and a change of preset', async () => {
@@ -120,7 +117,7 @@ test('a failed tap outlasts its row and a change of preset', async () => {
   await tapControl('Review awards');
   await tapControl('Retry all');
   await waitFor(async () =>
-    expect(await listAwards(team)).toMatchObject([
+    expect(await listAwards(backend, team)).toMatchObject([
       { playerMembershipId: players[0].membershipId, note: 'Morning lift' },
     ]),
   );
@@ -145,7 +142,7 @@ test('Undo revokes only the row’s last award', async () => {
   await tapControl('Undo award to Player 001');
 
   await screen.findByText('Awarded +2');
-  const awards = await listAwards(team);
+  const awards = await listAwards(backend, team);
   expect(awards.map(({ revokedAt }) => revokedAt !== null).sort()).toEqual([false, true]);
 });
 
@@ -159,7 +156,7 @@ test('a failed Undo keeps the row awarded and offers Retry', async () => {
   await tapControl('Retry');
 
   await waitFor(async () =>
-    expect(await listAwards(team)).toMatchObject([{ revokedAt: expect.any(Number) }]),
+    expect(await listAwards(backend, team)).toMatchObject([{ revokedAt: expect.any(Number) }]),
   );
 });
 
@@ -172,7 +169,7 @@ test('offline, rows are disabled with the note "Connect to award points"', async
 });
 
 test('a tap in flight counts toward the 5,000-award limit', async () => {
-  await writeStats(team, players[0], { awardCount: 4999 });
+  await writeStats(backend, team, players[0], { awardCount: 4999 });
   saveAwardBatch.mockReturnValueOnce(new Promise(() => {}));
   await armPreset();
   await tapPlayer(players[0]);
@@ -197,7 +194,7 @@ describe('the preset is disarmed', () => {
   });
 
   test('when the app goes to the background', async () => {
-    await openRoster(team.head);
+    await launchIntoTab(team.head, 'Roster');
     await screen.findByText('+2 Morning lift');
     AppState.addEventListener.mockClear();
     await tapControl('+2 Morning lift', 'radio');
@@ -219,8 +216,9 @@ describe('the preset is disarmed', () => {
 
   test('when it is edited on another phone', async () => {
     await armPreset();
-    const presets = await readSettingsList(team, 'presets');
+    const presets = await readSettingsList(backend, team, 'presets');
     await writeSettingsList(
+      backend,
       team,
       'presets',
       presets.map((preset) => ({ ...preset, isPublic: !preset.isPublic })),

@@ -1,16 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
 import { screen, waitFor } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import Papa from 'papaparse';
 
-import { handleStartSeason } from '../../functions/src/seasons/startSeason';
 import { readStats, writeAwards } from '../support/awardFixtures';
-import { closeSeason } from '../support/seasonFixtures';
+import { closeSeason, startNextSeason } from '../support/seasonFixtures';
 import { addUnclaimedPlayers, createTestTeam } from '../support/teamFixtures';
-import { openTab, tapControl } from './support/gestures';
-import { backend, launchApp } from './support/phone';
+import { tapControl } from './support/gestures';
+import { launchIntoTab } from './support/navigation';
+import { backend } from './support/phone';
 import { listCachedFiles, waitForSharedFile, writePrintOutput } from './support/shareSheet';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
@@ -24,8 +22,7 @@ async function readCsvRows(file) {
 }
 
 async function openReports() {
-  const services = await launchApp({ account: team.head });
-  await openTab('Insights');
+  const services = await launchIntoTab(team.head, 'Insights');
   await tapControl('Reports');
   return services;
 }
@@ -50,12 +47,7 @@ beforeEach(async () => {
 
 test('exports the standings of an earlier season, and deletes the file on leaving', async () => {
   await closeSeason(backend, team, Date.now());
-  await backend.bindCallable('startSeason', handleStartSeason)(team.head, {
-    teamId: team.teamId,
-    seasonId: randomUUID(),
-    name: 'Spring 2027',
-    startDate: '2027-01-04',
-  });
+  await startNextSeason(backend, team);
   await openReports();
   await tapControl('Fall 2026', 'radio');
   await tapControl('Export standings');

@@ -2,10 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { OvrValue } from '../../app/src/components/player/OvrValue';
 import { writeAwards } from '../support/awardFixtures';
+import { writeStats } from '../support/competitionFixtures';
 import { closeSeason } from '../support/seasonFixtures';
 import { addMember, addUnclaimedPlayers, createTestTeam } from '../support/teamFixtures';
-import { openRoster, writeStats } from './support/awarding';
 import { fillField, tapControl } from './support/gestures';
+import { launchIntoTab } from './support/navigation';
 import { backend } from './support/phone';
 
 // Each render of a RosterItem calls OvrValue once.
@@ -48,7 +49,7 @@ test.each([
   ["o'neil", 'Sean O’Neil'],
 ])('case 19: a search for %s finds %s', async (searchText, displayName) => {
   await addMember(backend, team, 'player', { displayName });
-  await openRoster(team.head);
+  await launchIntoTab(team.head, 'Roster');
   await screen.findByText('3 players');
   await fillField('Search players', searchText);
 
@@ -59,7 +60,7 @@ test.each([
 test('case 20: jerseys 0, 00 and blank are distinct on Roster', async () => {
   await addMember(backend, team, 'player', { jerseyNumber: '0' });
   await addMember(backend, team, 'player', { jerseyNumber: '00' });
-  await openRoster(team.head);
+  await launchIntoTab(team.head, 'Roster');
 
   await screen.findByText('Player 001');
   await waitFor(() =>
@@ -73,7 +74,7 @@ test('case 20: jerseys 0, 00 and blank are distinct on Roster', async () => {
 });
 
 test('the Awards tier shows no streak', async () => {
-  await openRoster(team.head);
+  await launchIntoTab(team.head, 'Roster');
   await screen.findAllByTestId('streak');
   await backend.db.doc(`teams/${team.teamId}`).update({ tier: 'awards' });
 
@@ -82,7 +83,7 @@ test('the Awards tier shows no streak', async () => {
 });
 
 test('an award to one player renders one row', async () => {
-  await openRoster(team.head);
+  await launchIntoTab(team.head, 'Roster');
   await screen.findByText('Player 002');
   await screen.findByText('+2 Morning lift');
   OvrValue.mockClear();
@@ -93,8 +94,8 @@ test('an award to one player renders one row', async () => {
 });
 
 test('a quick award renders no other row', async () => {
-  await writeStats(team, players[1], { ovr: 50 });
-  await openRoster(team.head);
+  await writeStats(backend, team, players[1], { ovr: 50 });
+  await launchIntoTab(team.head, 'Roster');
   await tapControl('+5 Community service', 'radio');
   await screen.findByRole('button', { name: /to Player 002$/ });
   OvrValue.mockClear();
@@ -106,11 +107,11 @@ test('a quick award renders no other row', async () => {
 });
 
 test('the order by OVR is frozen while a preset is armed', async () => {
-  await writeStats(team, players[1], { ovr: 50 });
-  await openRoster(team.head);
+  await writeStats(backend, team, players[1], { ovr: 50 });
+  await launchIntoTab(team.head, 'Roster');
   await tapControl(/Sort by OVR$/);
   await tapControl('+2 Morning lift', 'radio');
-  await writeStats(team, players[0], { ovr: 60 });
+  await writeStats(backend, team, players[0], { ovr: 60 });
 
   await screen.findByText('60');
   expect(listRowNames()).toEqual(['Player 002', 'Player 001']);
@@ -119,7 +120,7 @@ test('the order by OVR is frozen while a preset is armed', async () => {
 });
 
 test('a teacher sees Classroom presets only', async () => {
-  await openRoster(await addMember(backend, team, 'teacher'));
+  await launchIntoTab(await addMember(backend, team, 'teacher'), 'Roster');
 
   await screen.findByText('+2 Study hall');
   expect(listPresetLabels()).toEqual([
@@ -130,7 +131,7 @@ test('a teacher sees Classroom presets only', async () => {
 });
 
 test('a player has no award or sort control', async () => {
-  await openRoster(await addMember(backend, team, 'player'));
+  await launchIntoTab(await addMember(backend, team, 'player'), 'Roster');
 
   await screen.findByText('Player 001');
   expectNoAwardControls();
@@ -138,7 +139,7 @@ test('a player has no award or sort control', async () => {
 });
 
 test('a player sees the presets as Ways to earn', async () => {
-  await openRoster(await addMember(backend, team, 'player'));
+  await launchIntoTab(await addMember(backend, team, 'player'), 'Roster');
   await tapControl('Ways to earn');
 
   expect(await screen.findByText('Morning lift')).toBeVisible();
@@ -147,7 +148,7 @@ test('a player sees the presets as Ways to earn', async () => {
 });
 
 test('closing the season makes Roster read-only', async () => {
-  await openRoster(team.head);
+  await launchIntoTab(team.head, 'Roster');
   await tapControl('+2 Morning lift', 'radio');
   await closeSeason(backend, team, Date.now());
 

@@ -4,9 +4,6 @@ import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { runSeasonTransaction } from '../../functions/src/seasons/seasonTransaction';
-import { createEmptyLedger } from '../../functions/src/stats/ledger';
-import { writePlayerStats } from '../../functions/src/stats/writePlayerStats';
 import { readStats } from '../support/awardFixtures';
 import { createScoredAward } from '../support/scoringFixtures';
 import { closeSeason } from '../support/seasonFixtures';
@@ -16,9 +13,10 @@ import {
   markRemoved,
   readTeam,
 } from '../support/teamFixtures';
-import { tapControl } from './support/gestures';
+import { tapControl, tapControls } from './support/gestures';
 import { setUpNetwork } from './support/network';
 import { backend } from './support/phone';
+import { addLedgerAwards } from '../support/competitionFixtures';
 
 const PREVIOUS_MONTH = format(addMonths(new Date(), -1), 'yyyy-MM');
 const WEEKDAYS = listDates({
@@ -33,13 +31,6 @@ beforeEach(async () => {
   team = await createTestTeam(backend);
 });
 
-/** Writes the ledger and stats in one commit, without an award document and trigger for each. */
-function writeLedger({ membershipId }, awards) {
-  return runSeasonTransaction(backend.db, team, Date.now(), async (context) =>
-    writePlayerStats(context, createEmptyLedger(membershipId), { ...awards }),
-  );
-}
-
 function createBalancedAwards(pointsPerCategory) {
   return CATEGORIES.flatMap((category) =>
     Array(pointsPerCategory / 10).fill(createScoredAward(WEEKDAYS[0], 10, { category })),
@@ -48,9 +39,7 @@ function createBalancedAwards(pointsPerCategory) {
 
 async function openScoring() {
   await network.launchApp({ account: team.head });
-  await tapControl('Settings');
-  await tapControl(/Team Settings/);
-  await tapControl(/Scoring/);
+  await tapControls('Settings', /Team Settings/, /Scoring/);
   await tapControl('Previous month');
 }
 
@@ -66,12 +55,14 @@ async function submitSettings() {
 test('the preview lists exactly the badges that saving grants', async () => {
   const players = await addUnclaimedPlayers(backend, team, 3);
   const streakDates = [...WEEKDAYS.slice(0, 9), WEEKDAYS[10]];
-  await writeLedger(
+  await addLedgerAwards(
+    backend,
+    team,
     players[0],
     streakDates.map((date) => createScoredAward(date)),
   );
-  await writeLedger(players[1], createBalancedAwards(90));
-  await writeLedger(players[2], createBalancedAwards(100));
+  await addLedgerAwards(backend, team, players[1], createBalancedAwards(90));
+  await addLedgerAwards(backend, team, players[2], createBalancedAwards(100));
   await markRemoved(backend, team, players[2]);
   await openScoring();
   await tapDate(WEEKDAYS[9]);
@@ -129,7 +120,7 @@ describe('after a lost reply', () => {
 
   test('Retry recomputes although the settings are already stored', async () => {
     const [player] = await addUnclaimedPlayers(backend, team, 1);
-    await writeLedger(player, createBalancedAwards(10));
+    await addLedgerAwards(backend, team, player, createBalancedAwards(10));
     const { updatedAt } = await readStats(backend, team, player);
     await tapControl('Retry');
 

@@ -1,13 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import { screen } from '@testing-library/react-native';
 
-import { handleStartSeason } from '../../functions/src/seasons/startSeason';
 import { giveAwards } from '../support/awardFixtures';
-import { closeSeason, readSeason } from '../support/seasonFixtures';
+import { closeSeason, readSeason, startNextSeason } from '../support/seasonFixtures';
 import { addMember, createTestTeam } from '../support/teamFixtures';
+import { expectText } from './support/assertions';
 import { fillField, openTab, tapControl } from './support/gestures';
-import { expectText, launchIntoSettings } from './support/menus';
+import { launchIntoSettings } from './support/navigation';
 import { backend, launchApp } from './support/phone';
 
 let team;
@@ -44,13 +42,7 @@ test('the next season starts at 0, without the checked graduates', async () => {
 
 test('a player browses a closed season, graduates included, and returns', async () => {
   await closeSeason(backend, team, Date.now());
-  await backend.bindCallable('startSeason', handleStartSeason)(team.head, {
-    teamId: team.teamId,
-    seasonId: randomUUID(),
-    name: 'Fall 2027',
-    startDate: '2027-08-09',
-    graduateMembershipIds: [senior.membershipId],
-  });
+  await startNextSeason(backend, team, { graduateMembershipIds: [senior.membershipId] });
   await launchIntoSettings(junior, 'Seasons');
   await expectText('View season');
   expect(screen.queryByText('End season')).toBeNull();

@@ -4,8 +4,9 @@ import { Linking } from 'react-native';
 
 import { DEMO_LINKS } from '../../dev/demoLinks';
 import { addMember, createTestTeam, readMember } from '../support/teamFixtures';
-import { fillField, tapControl } from './support/gestures';
-import { expectText, launchIntoSettings } from './support/menus';
+import { expectText } from './support/assertions';
+import { submitJoin, tapControl, tapControls } from './support/gestures';
+import { launchIntoSettings } from './support/navigation';
 import { backend } from './support/phone';
 
 let team;
@@ -18,9 +19,7 @@ beforeEach(async () => {
 
 async function joinFromSettings({ playerCode }) {
   await launchIntoSettings(player, 'Join or create another team', /Join with a code/);
-  await fillField('Team code', playerCode);
-  await fillField('Your name', 'Jordan Lee');
-  await tapControl('Join team');
+  await submitJoin(playerCode);
   await tapControl('Skip');
 }
 
@@ -34,7 +33,7 @@ test('a player joins a second team, skips its tutorial and switches back', async
   await joinFromSettings(await createTestTeam(backend, { name: 'Eagles Track' }));
   await expectText('Eagles Track');
 
-  for (const name of ['Settings', 'Switch team', 'Eagles Football, Player']) await tapControl(name);
+  await tapControls('Settings', 'Switch team', 'Eagles Football, Player');
   await screen.findByTestId('tab-Me');
   await expectText('Eagles Football');
   await waitFor(async () => {

@@ -5,8 +5,9 @@ import { giveAwards, readRevocationTimes } from '../support/awardFixtures';
 import { addPostReport } from '../support/postReportFixtures';
 import { closeSeason } from '../support/seasonFixtures';
 import { addMember, createTestTeam, readMember, readTeam } from '../support/teamFixtures';
+import { expectText } from './support/assertions';
 import { fillField, tapControl } from './support/gestures';
-import { expectText, launchIntoSettings } from './support/menus';
+import { launchIntoSettings } from './support/navigation';
 import { backend } from './support/phone';
 
 let team;

@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { addLedgerAwards } from '../support/competitionFixtures';
 import { createScoredAward } from '../support/scoringFixtures';
 import { addMember, createTestTeam } from '../support/teamFixtures';
-import { openTab, tapControl } from './support/gestures';
-import { backend, launchApp } from './support/phone';
+import { tapControl } from './support/gestures';
+import { launchIntoTab } from './support/navigation';
+import { backend } from './support/phone';
 import { setPhoneClock } from './support/phoneClock';
 
 test('case 12: Weekly shows 7 on Sunday, and empties on Monday while it is open', async () => {
@@ -13,8 +14,7 @@ test('case 12: Weekly shows 7 on Sunday, and empties on Monday while it is open'
   const awards = [createScoredAward('2026-12-28', 4), createScoredAward('2027-01-03', 3)];
   await addLedgerAwards(backend, team, player, awards, awards[1].createdAt);
   setPhoneClock('2027-01-03T23:59:59-06:00');
-  await launchApp({ account: player });
-  await openTab('Leaderboards');
+  await launchIntoTab(player, 'Leaderboards');
   await tapControl('Weekly', 'radio');
   expect(await screen.findByLabelText('Rank 1, Jordan Lee, 7 points, You')).toBeVisible();
 

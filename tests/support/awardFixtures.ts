@@ -106,3 +106,11 @@ export async function readOvrByDate(backend, team, player) {
       .map(({ date, ovr }) => [date, ovr]),
   );
 }
+
+export function listAwards(backend, team) {
+  return backend.listRecords(getSeasonPath(team, 'awards'));
+}
+
+export async function listRecipientIds(backend, team) {
+  return (await listAwards(backend, team)).map((award) => award.playerMembershipId).sort();
+}

@@ -1,20 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import { CATEGORIES, getNextSchoolDay, getSeasonPath, getTeamDate } from '@varsity99/core';
+import {
+  CATEGORIES,
+  getNextSchoolDay,
+  getSeasonPath,
+  getTeamDate,
+  ZERO_STATS,
+} from '@varsity99/core';
 
-import { createAwardRecords } from './awardFixtures';
 import { createScoredAward, SCORING_SETTINGS } from './scoringFixtures';
-import { createAwardPost } from '../../functions/src/awards/awardPosts';
 import { getCollection } from '../../functions/src/common/collections';
 import { runSeasonTransaction } from '../../functions/src/seasons/seasonTransaction';
 import { parseLedgerAwards, readLedger } from '../../functions/src/stats/ledger';
 import { writePlayerStats } from '../../functions/src/stats/writePlayerStats';
-
-/** Returns a time zone in which the current hour is 12, so that no team day ends during a test. */
-export function getMiddayTimeZone() {
-  const hoursBehindUtc = new Date().getUTCHours() - 12;
-  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
-}
 
 /**
  * Adds `scoredAwards` to a player's ledger, and writes the stats and badges as of `now`. It stores
@@ -46,13 +44,9 @@ export function createGoldCardAwards() {
   );
 }
 
-/** Stores one award post per item of `overridesList`, with no award behind it, and returns them. */
-export async function writePosts(backend, team, player, overridesList) {
-  const collection = getCollection(backend.db, getSeasonPath(team, 'feedPosts'));
-  const posts = overridesList.map((overrides) => {
-    const awards = createAwardRecords(team, [player]);
-    return { ...createAwardPost(awards[0], awards), ...overrides };
-  });
-  await Promise.all(posts.map((post) => collection.doc(post.id).set(post)));
-  return posts;
+/** Stores stats without their awards. The player's next award recomputes them. */
+export function writeStats(backend, team, { membershipId }, stats) {
+  return getCollection(backend.db, getSeasonPath(team, 'playerSeasonStats'))
+    .doc(membershipId)
+    .set({ ...ZERO_STATS, ...stats, membershipId, seasonId: team.seasonId, updatedAt: Date.now() });
 }

@@ -1,11 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
-import { getReactionId, getSeasonPath, getTeamPath } from '@varsity99/core';
-import { Firestore, WriteBatch } from 'firebase-admin/firestore';
-
-import { getCollection } from '../../functions/src/common/collections';
-import { writeNewSeason } from '../../functions/src/seasons/writeNewSeason';
-import { commitTeamChange } from '../../functions/src/teams/teamChange';
+import { FieldValue, Firestore, WriteBatch } from 'firebase-admin/firestore';
 
 /** Lists every document under `parent`, including those whose parent document is missing. */
 async function listDescendants(parent) {
@@ -59,35 +52,15 @@ export async function interruptAfterWrites(writeCount, operation) {
   }
 }
 
-export function addReaction(backend, seasonKey, postId, { membershipId }) {
-  return getCollection(backend.db, getSeasonPath(seasonKey, 'reactions'))
-    .doc(getReactionId(postId, membershipId))
-    .set({ awardId: postId, membershipId, createdAt: Date.now() });
+/** Erases a member from the team document, which is the first step of deleting their account. */
+export function deleteMemberEntry(backend, { teamId }, { membershipId }) {
+  return backend.db
+    .doc(`teams/${teamId}`)
+    .update(`membersById.${membershipId}`, FieldValue.delete());
 }
 
-export function addPostReport(backend, { teamId, seasonId }, postId, { membershipId }) {
-  const id = randomUUID();
-  return getCollection(backend.db, getTeamPath(teamId, 'postReports')).doc(id).set({
-    id,
-    seasonId,
-    postId,
-    reporterMembershipId: membershipId,
-    reason: 'other',
-    createdAt: Date.now(),
+export function expectDeletedAuthRecord(backend, { userId }) {
+  return expect(backend.auth.getUser(userId)).rejects.toMatchObject({
+    code: 'auth/user-not-found',
   });
-}
-
-/** Closes the active season with `players` as its roster. Returns `team` with the next season's id. */
-export async function advanceSeason(backend, team, players) {
-  const seasonId = randomUUID();
-  await commitTeamChange(backend.db, team.teamId, (change) => {
-    const seasons = getCollection(backend.db, getTeamPath(team.teamId, 'seasons'));
-    change.batch.update(seasons.doc(team.seasonId), {
-      status: 'closed',
-      nextRolloverAt: null,
-      rosterMembershipIds: players.map((player) => player.membershipId),
-    });
-    writeNewSeason(change, { id: seasonId, name: 'Spring', startDate: '2027-01-04' }, Date.now());
-  });
-  return { ...team, seasonId };
 }

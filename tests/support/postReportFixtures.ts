@@ -4,9 +4,16 @@ import { getTeamPath } from '@varsity99/core';
 
 import { getCollection } from '../../functions/src/common/collections';
 
-export function addPostReport(backend, { teamId, seasonId }, reporter, postId, reason = 'unkind') {
+/** Stores a report of `postId` by `reporter`, and returns its id. */
+export async function addPostReport(
+  backend,
+  { teamId, seasonId },
+  reporter,
+  postId,
+  reason = 'unkind',
+) {
   const id = randomUUID();
-  return getCollection(backend.db, getTeamPath(teamId, 'postReports')).doc(id).set({
+  await getCollection(backend.db, getTeamPath(teamId, 'postReports')).doc(id).set({
     id,
     seasonId,
     postId,
@@ -14,4 +21,5 @@ export function addPostReport(backend, { teamId, seasonId }, reporter, postId, r
     reason,
     createdAt: Date.now(),
   });
+  return id;
 }

@@ -1,9 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
 import { getSeasonPath, getTeamPath } from '@varsity99/core';
 import { millisecondsInDay } from 'date-fns/constants';
-import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
 
 import { addUnclaimedPlayers, createTestTeam } from './teamFixtures';
+import { getCollection } from '../../functions/src/common/collections';
 import { handleEndSeason } from '../../functions/src/seasons/endSeason';
+import { handleStartSeason } from '../../functions/src/seasons/startSeason';
+import { writeNewSeason } from '../../functions/src/seasons/writeNewSeason';
+import { commitTeamChange } from '../../functions/src/teams/teamChange';
 
 /** Noon on Monday 2026-10-05 in America/Chicago, the default time zone of a test team. */
 export const SEASON_START = Date.parse('2026-10-05T17:00Z');
@@ -27,13 +33,6 @@ export function readSeason(backend, { teamId, seasonId }) {
   return backend.readRecord(getTeamPath(teamId, 'seasons'), seasonId);
 }
 
-/** Erases a member from the team document, which is the first step of deleting their account. */
-export function deleteMemberEntry(backend, { teamId }, { membershipId }) {
-  return backend.db
-    .doc(`teams/${teamId}`)
-    .update(`membersById.${membershipId}`, FieldValue.delete());
-}
-
 export function listLeaderboards(backend, team) {
   return backend.listRecords(getSeasonPath(team, 'leaderboards'));
 }
@@ -47,4 +46,25 @@ export async function readPointsByLeaderboardId(backend, team, { membershipId })
       scoresByMembershipId[membershipId]?.value ?? null,
     ]),
   );
+}
+
+/** Starts a season as the head coach. The previous season must be closed. */
+export function startNextSeason(backend, { teamId, head }, overrides = {}) {
+  const input = { teamId, seasonId: randomUUID(), name: 'Fall 2027', startDate: '2027-08-09' };
+  return backend.bindCallable('startSeason', handleStartSeason)(head, { ...input, ...overrides });
+}
+
+/** Closes the active season with `players` as its roster. Returns `team` with the next season's id. */
+export async function advanceSeason(backend, team, players) {
+  const seasonId = randomUUID();
+  await commitTeamChange(backend.db, team.teamId, (change) => {
+    const seasons = getCollection(backend.db, getTeamPath(team.teamId, 'seasons'));
+    change.batch.update(seasons.doc(team.seasonId), {
+      status: 'closed',
+      nextRolloverAt: null,
+      rosterMembershipIds: players.map((player) => player.membershipId),
+    });
+    writeNewSeason(change, { id: seasonId, name: 'Spring', startDate: '2027-01-04' }, Date.now());
+  });
+  return { ...team, seasonId };
 }

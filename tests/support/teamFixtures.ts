@@ -97,3 +97,13 @@ export async function readMember(backend, team, { membershipId }) {
 export function listClaimRequests(backend, { teamId }) {
   return backend.listRecords(getTeamPath(teamId, 'claimRequests'));
 }
+
+/** Returns a time zone in which the current hour is 12, so that no team day ends during a test. */
+export function getMiddayTimeZone() {
+  const hoursBehindUtc = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
+
+export function listSortedIds(players) {
+  return players.map((player) => player.membershipId).sort();
+}

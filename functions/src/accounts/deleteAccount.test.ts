@@ -6,18 +6,21 @@ import { handleDeleteAccount } from './deleteAccount';
 import {
   deliverAwardEvent,
   giveAwards,
+  listAwards,
   listPosts,
   readStats,
   writeAwards,
 } from '../../../tests/support/awardFixtures';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import {
-  addPostReport,
-  addReaction,
-  advanceSeason,
+  expectDeletedAuthRecord,
   findPathsContaining,
   interruptAfterWrites,
 } from '../../../tests/support/deletionFixtures';
+import { writeReaction } from '../../../tests/support/postFixtures';
+import { addPostReport } from '../../../tests/support/postReportFixtures';
+import { advanceSeason } from '../../../tests/support/seasonFixtures';
+import { createGroup, writeSettingsList } from '../../../tests/support/settingsFixtures';
 import {
   addMember,
   addUnclaimedPlayers,
@@ -52,12 +55,6 @@ function findPlayerPaths(...otherIds) {
   ]);
 }
 
-function expectDeletedAuthRecord({ userId }) {
-  return expect(backend.auth.getUser(userId)).rejects.toMatchObject({
-    code: 'auth/user-not-found',
-  });
-}
-
 /** Gives the player a ten-day streak, and documents in every collection of the season. */
 async function addSeasonHistory(seasonKey) {
   for (const day of [12, 13, 14, 15, 16, 19, 20, 21, 22, 23]) {
@@ -70,20 +67,18 @@ async function addSeasonHistory(seasonKey) {
     seasonKey,
     await addUnclaimedPlayers(backend, team, 1),
   );
-  await addReaction(backend, seasonKey, teammateAward.id, player);
-  await addPostReport(backend, seasonKey, teammateAward.id, player);
+  await writeReaction(backend, seasonKey, player, teammateAward.id);
+  await addPostReport(backend, seasonKey, player, teammateAward.id);
   await backend.db
     .collection(getSeasonPath(seasonKey, 'leaderboards').path)
     .add({ scoresByMembershipId: { [player.membershipId]: { value: 10, reachedAt: 1 } } });
 }
 
 test('a scan of the whole database finds neither the uid, the name nor the membership id', async () => {
-  const { userId, membershipId, displayName } = player;
+  const { userId, displayName } = player;
   await addSeasonHistory(team);
   await addSeasonHistory(await advanceSeason(backend, team, [player]));
-  await backend.db
-    .doc(`teams/${team.teamId}/settings/groups`)
-    .set({ groups: [{ name: 'Varsity', membershipIds: [membershipId] }] });
+  await writeSettingsList(backend, team, 'groups', [createGroup('Varsity', [player])]);
   await backend.db.doc(`users/${userId}`).set({ displayName });
   await backend.db.doc(`users/${userId}/deviceTokens/phone`).set({ userId });
   await expectRefusal(joinTeam(player, { code: 'ZZZZZZ', displayName }), 'codeNotFound');
@@ -122,7 +117,7 @@ test('a scan of the whole database finds neither the uid, the name nor the membe
     ]),
   );
   expect(await findPlayerPaths(formerMember.membershipId)).toEqual([]);
-  await expectDeletedAuthRecord(player);
+  await expectDeletedAuthRecord(backend, player);
 });
 
 test("a former head coach's awards stay, without their uid or name", async () => {
@@ -142,7 +137,7 @@ test("a former head coach's awards stay, without their uid or name", async () =>
   await deleteAccount(ownedTeam.head);
 
   expect(await findPathsContaining(backend, [ownedTeam.head.userId, 'Coach Okafor'])).toEqual([]);
-  expect(await backend.listRecords(getSeasonPath(ownedTeam, 'awards'))).toEqual(awards);
+  expect(await listAwards(backend, ownedTeam)).toEqual(awards);
   expect(await listPosts(backend, ownedTeam)).toHaveLength(1);
 });
 
@@ -161,7 +156,7 @@ test('concurrent and repeated calls all succeed', async () => {
   await Promise.all([deleteAccount(player), deleteAccount(player)]);
   await deleteAccount(player);
 
-  await expectDeletedAuthRecord(player);
+  await expectDeletedAuthRecord(backend, player);
 });
 
 test('deletes the caller, whatever userId the input holds', async () => {
@@ -198,8 +193,8 @@ describe('an interrupted deletion', () => {
       const member = await addMember(backend, team, 'player');
       const [award] = await giveAwards(backend, team, [member]);
       await giveAwards(backend, team, [member, player], { batchSize: 6 });
-      await addReaction(backend, team, award.id, team.head);
-      await addPostReport(backend, team, award.id, team.head);
+      await writeReaction(backend, team, team.head, award.id);
+      await addPostReport(backend, team, team.head, award.id);
       deletedIds.push(member.userId, member.membershipId, award.id);
 
       writeCount += 1;
@@ -208,7 +203,7 @@ describe('an interrupted deletion', () => {
         await expect(backend.auth.getUser(member.userId)).resolves.toBeDefined();
         await deleteAccount(member);
       }
-      await expectDeletedAuthRecord(member);
+      await expectDeletedAuthRecord(backend, member);
     } while (isInterrupted);
 
     expect(writeCount).toBeGreaterThan(10);

@@ -4,12 +4,16 @@ import { handleDeleteAccount } from './deleteAccount';
 import {
   deliverAwardEvent,
   giveAwards,
+  listAwards,
   listPosts,
   revokeAward,
   writeAwards,
 } from '../../../tests/support/awardFixtures';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
-import { addPostReport, addReaction, advanceSeason } from '../../../tests/support/deletionFixtures';
+import { writeReaction } from '../../../tests/support/postFixtures';
+import { addPostReport } from '../../../tests/support/postReportFixtures';
+import { advanceSeason, readSeason } from '../../../tests/support/seasonFixtures';
+import { readSettingsList, writeSettingsList } from '../../../tests/support/settingsFixtures';
 import {
   addMember,
   addUnclaimedPlayers,
@@ -32,8 +36,8 @@ beforeEach(async () => {
 });
 
 async function addReactionAndReport(postId) {
-  await addReaction(backend, team, postId, team.head);
-  await addPostReport(backend, team, postId, team.head);
+  await writeReaction(backend, team, team.head, postId);
+  await addPostReport(backend, team, team.head, postId);
 }
 
 async function countReactionsAndReports() {
@@ -122,17 +126,16 @@ test.each([
 });
 
 test('groups and closed rosters keep the teammates', async () => {
-  const groupsReference = backend.db.doc(`teams/${team.teamId}/settings/groups`);
-  await groupsReference.set({
-    groups: [{ name: 'Varsity', membershipIds: [player.membershipId, ...teammateIds] }],
-  });
+  await writeSettingsList(backend, team, 'groups', [
+    { name: 'Varsity', membershipIds: [player.membershipId, ...teammateIds] },
+  ]);
   await advanceSeason(backend, team, [player, ...teammates]);
 
   await deleteAccount(player);
 
-  const season = await backend.readRecord(getTeamPath(team.teamId, 'seasons'), team.seasonId);
+  const season = await readSeason(backend, team);
   expect(season.rosterMembershipIds).toEqual(teammateIds);
-  expect((await groupsReference.get()).get('groups')).toEqual([
+  expect(await readSettingsList(backend, team, 'groups')).toEqual([
     { name: 'Varsity', membershipIds: teammateIds },
   ]);
 });
@@ -144,5 +147,5 @@ test("deletes several pages of awards, and keeps a teammate's", async () => {
 
   await deleteAccount(player);
 
-  expect(await backend.listRecords(getSeasonPath(team, 'awards'))).toEqual(teammateAwards);
+  expect(await listAwards(backend, team)).toEqual(teammateAwards);
 });

@@ -13,7 +13,8 @@ import {
   writeRevocation,
 } from '../../../tests/support/awardFixtures';
 import { createBackend } from '../../../tests/support/backend';
-import { createTeamWithPlayer, deleteMemberEntry } from '../../../tests/support/seasonFixtures';
+import { deleteMemberEntry } from '../../../tests/support/deletionFixtures';
+import { createTeamWithPlayer } from '../../../tests/support/seasonFixtures';
 import { addUnclaimedPlayers } from '../../../tests/support/teamFixtures';
 
 const backend = createBackend();

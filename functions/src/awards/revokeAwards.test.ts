@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { getSeasonPath } from '@varsity99/core';
-
 import { handleRevokeAwards } from './revokeAwards';
-import { readRevocationTimes, writeAwards } from '../../../tests/support/awardFixtures';
+import { listAwards, readRevocationTimes, writeAwards } from '../../../tests/support/awardFixtures';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testRefusedCallers } from '../../../tests/support/callableTests';
 import {
@@ -54,9 +52,7 @@ test('unknown and duplicate ids do not stop the call or create an award', async 
 
   await revokeAwards(team.head, [{ id: randomUUID() }, award, award]);
 
-  expect(await backend.listRecords(getSeasonPath(team, 'awards'))).toEqual([
-    { ...award, revokedAt: SEASON_START },
-  ]);
+  expect(await listAwards(backend, team)).toEqual([{ ...award, revokedAt: SEASON_START }]);
 });
 
 testRefusedCallers({

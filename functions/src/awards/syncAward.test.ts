@@ -14,10 +14,10 @@ import {
   writeAwards,
 } from '../../../tests/support/awardFixtures';
 import { createBackend } from '../../../tests/support/backend';
+import { deleteMemberEntry } from '../../../tests/support/deletionFixtures';
 import {
   closeSeason,
   createTeamWithPlayer,
-  deleteMemberEntry,
   SEASON_START,
 } from '../../../tests/support/seasonFixtures';
 import { addUnclaimedPlayers, markRemoved } from '../../../tests/support/teamFixtures';

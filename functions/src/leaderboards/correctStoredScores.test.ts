@@ -12,10 +12,10 @@ import {
   writeAwards,
 } from '../../../tests/support/awardFixtures';
 import { createBackend } from '../../../tests/support/backend';
+import { deleteMemberEntry } from '../../../tests/support/deletionFixtures';
 import {
   closeSeason,
   createTeamWithPlayer,
-  deleteMemberEntry,
   listLeaderboards,
   readPointsByLeaderboardId,
   SEASON_START,

@@ -4,9 +4,9 @@ import * as logger from 'firebase-functions/logger';
 import { storeFinalLeaderboards } from './storeFinalLeaderboards';
 import { giveAwards, giveAwardsAt } from '../../../tests/support/awardFixtures';
 import { createBackend } from '../../../tests/support/backend';
+import { deleteMemberEntry } from '../../../tests/support/deletionFixtures';
 import {
   createTeamWithPlayer,
-  deleteMemberEntry,
   listLeaderboards,
   readPointsByLeaderboardId,
   readSeason,

@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { getSeasonPath } from '@varsity99/core';
-
 import { handleRemoveMember } from './removeMember';
-import { writeAwards } from '../../../tests/support/awardFixtures';
+import { listAwards, writeAwards } from '../../../tests/support/awardFixtures';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testInvalidInputs, testRefusedCallers } from '../../../tests/support/callableTests';
-import { advanceSeason } from '../../../tests/support/deletionFixtures';
+import { advanceSeason } from '../../../tests/support/seasonFixtures';
 import {
   addMember,
   addUnclaimedPlayers,
@@ -66,7 +64,7 @@ describe("a staff member's awards", () => {
   });
 
   async function listRevokedAwardIds() {
-    const awards = await backend.listRecords(getSeasonPath(team, 'awards'));
+    const awards = await listAwards(backend, team);
     return awards.filter(({ revokedAt }) => revokedAt !== null).map(({ id }) => id);
   }
 

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { getReactionId, getSeasonPath } from '@varsity99/core';
 import { DocumentReference } from 'firebase-admin/firestore';
 
 import { syncReactionCount } from './syncReactionCount';
 import { giveAwards, listPosts, revokeAward } from '../../../tests/support/awardFixtures';
 import { createBackend } from '../../../tests/support/backend';
+import { writeReaction } from '../../../tests/support/postFixtures';
 import { createTeamWithPlayer } from '../../../tests/support/seasonFixtures';
-import { getCollection } from '../common/collections';
 
 const backend = createBackend();
 let team;
@@ -21,13 +20,8 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-async function writeReaction(postId = award.id) {
-  const membershipId = randomUUID();
-  const reference = getCollection(backend.db, getSeasonPath(team, 'reactions')).doc(
-    getReactionId(postId, membershipId),
-  );
-  await reference.set({ awardId: postId, membershipId, createdAt: Date.now() });
-  return reference;
+function writeNewMemberReaction(postId = award.id) {
+  return writeReaction(backend, team, { membershipId: randomUUID() }, postId);
 }
 
 function deliverReactionEvent() {
@@ -35,7 +29,7 @@ function deliverReactionEvent() {
 }
 
 async function addReaction() {
-  const reference = await writeReaction();
+  const reference = await writeNewMemberReaction();
   await deliverReactionEvent();
   return reference;
 }
@@ -60,7 +54,7 @@ function runBeforeNextUpdate(callback) {
 }
 
 test("duplicate events count each of the post's own reactions once", async () => {
-  await writeReaction(randomUUID());
+  await writeNewMemberReaction(randomUUID());
   await addReaction();
   await deliverReactionEvent();
 
@@ -68,7 +62,7 @@ test("duplicate events count each of the post's own reactions once", async () =>
 });
 
 test('a create event that arrives after the delete event counts nothing', async () => {
-  await removeReaction(await writeReaction());
+  await removeReaction(await writeNewMemberReaction());
   await deliverReactionEvent();
 
   expect(await readReactionCount()).toBe(0);
@@ -92,7 +86,7 @@ test('concurrent claps and removals give the exact count', async () => {
 });
 
 test('a count that becomes stale before its write is corrected', async () => {
-  const reference = await writeReaction();
+  const reference = await writeNewMemberReaction();
   runBeforeNextUpdate(() => removeReaction(reference));
 
   await deliverReactionEvent();

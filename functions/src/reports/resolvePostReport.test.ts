@@ -6,6 +6,7 @@ import { handleResolvePostReport } from './resolvePostReport';
 import { giveAwards, readRevocationTimes } from '../../../tests/support/awardFixtures';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testRefusedCallers } from '../../../tests/support/callableTests';
+import { addPostReport } from '../../../tests/support/postReportFixtures';
 import {
   closeSeason,
   createTeamWithPlayer,
@@ -30,17 +31,8 @@ function resolveReport(caller, reportId, action) {
   );
 }
 
-async function writeReport(postId, seasonId = team.seasonId) {
-  const id = randomUUID();
-  await getCollection(backend.db, getTeamPath(team.teamId, 'postReports')).doc(id).set({
-    id,
-    seasonId,
-    postId,
-    reporterMembershipId: player.membershipId,
-    reason: 'unkind',
-    createdAt: SEASON_START,
-  });
-  return id;
+function writeReport(postId, seasonId = team.seasonId) {
+  return addPostReport(backend, { ...team, seasonId }, player, postId);
 }
 
 async function giveReportedAward(players = [player]) {

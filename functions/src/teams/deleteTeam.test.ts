@@ -4,13 +4,10 @@ import { handleDeleteTeam } from './deleteTeam';
 import { giveAwards, readStats } from '../../../tests/support/awardFixtures';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testInvalidInputs, testRefusedCallers } from '../../../tests/support/callableTests';
-import {
-  addPostReport,
-  addReaction,
-  advanceSeason,
-  findPathsContaining,
-  interruptAfterWrites,
-} from '../../../tests/support/deletionFixtures';
+import { findPathsContaining, interruptAfterWrites } from '../../../tests/support/deletionFixtures';
+import { writeReaction } from '../../../tests/support/postFixtures';
+import { addPostReport } from '../../../tests/support/postReportFixtures';
+import { advanceSeason } from '../../../tests/support/seasonFixtures';
 import {
   addClaimRequest,
   addMember,
@@ -38,8 +35,8 @@ describe('a team with two seasons', () => {
   beforeEach(async () => {
     player = await addMember(backend, team, 'player');
     const [award] = await giveAwards(backend, team, [player]);
-    await addReaction(backend, team, award.id, team.head);
-    await addPostReport(backend, team, award.id, player);
+    await writeReaction(backend, team, team.head, award.id);
+    await addPostReport(backend, team, player, award.id);
     await addClaimRequest(backend, team);
     team = await advanceSeason(backend, team, [player]);
     await giveAwards(backend, team, [player]);

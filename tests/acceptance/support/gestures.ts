@@ -7,6 +7,11 @@ export async function tapControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
+/** Taps the buttons `names` in order. */
+export async function tapControls(...names) {
+  for (const name of names) await tapControl(name);
+}
+
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
@@ -31,4 +36,16 @@ export async function submitSignUp() {
   await fillField('Password', randomUUID());
   await tapControl('I am 13 or older', 'checkbox');
   await tapControl('Create account');
+}
+
+/** Taps Sign out on the open Settings screen, and waits for Welcome. */
+export async function submitSignOut() {
+  await tapControl(/Sign out/);
+  await screen.findByText('Welcome back');
+}
+
+export async function submitJoin(code) {
+  await fillField('Team code', code);
+  await fillField('Your name', 'Jordan Lee');
+  await tapControl('Join team');
 }

@@ -6,12 +6,6 @@ import { Platform } from 'react-native';
 
 import { tapControl } from './gestures';
 
-/** Taps Sign out on the open Settings screen, and waits for Welcome. */
-export async function submitSignOut() {
-  await tapControl(/Sign out/);
-  await screen.findByText('Welcome back');
-}
-
 export async function pickReminderTime(date) {
   const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => undefined);
   await tapControl(/^Reminder time/);
