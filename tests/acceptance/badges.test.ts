@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { giveAwards } from '../support/awardFixtures';
 import {
@@ -57,7 +57,7 @@ describe('with a badge from before sign-in', () => {
     await tapControl('Let’s go');
 
     await openOwnProfile();
-    expect(await screen.findAllByText(/^Earned \w+ \d+$/)).toHaveLength(2);
+    await waitFor(() => expect(screen.getAllByText(/^Earned \w+ \d+$/)).toHaveLength(2));
     expect(screen.queryByText('Badge unlocked')).toBeNull();
   });
 

@@ -102,7 +102,7 @@ test('acceptance 10: a 2 MB PNG logo and #0B3D91 show in a member’s header', a
 
 test('case 18: an open app shows dark text on #E87722 and white text on #F56600', async () => {
   await launchApp({ account: await addMember(backend, team, 'player') });
-  const title = within(await screen.findByTestId('header')).getByText('Eagles Football');
+  const title = await within(await screen.findByTestId('header')).findByText('Eagles Football');
 
   for (const [primaryColor, color] of [
     ['#E87722', DARK_TEXT_COLOR],

@@ -18,7 +18,7 @@ beforeEach(async () => {
   player = await addMember(backend, team, 'player');
 });
 
-function waitForStoredCount(reactionCount) {
+function expectStoredCount(reactionCount) {
   return waitFor(async () =>
     expect(await listPosts(backend, team)).toMatchObject([{ reactionCount }]),
   );
@@ -33,13 +33,13 @@ describe('on an award post', () => {
 
   /** Changes the note after the count is stored. Once the note shows, the app has that count. */
   async function waitForDeliveredCount(reactionCount) {
-    await waitForStoredCount(reactionCount);
+    await expectStoredCount(reactionCount);
     const note = `Stored count ${reactionCount}`;
     await getCollection(backend.db, getSeasonPath(team, 'feedPosts')).doc(post.id).update({ note });
     await screen.findByText(note);
   }
 
-  test('a clap counts at once, and not again when the trigger catches up', async () => {
+  test('a clap counts at once, and not again after the trigger runs', async () => {
     await writeReaction(backend, team, team.head, post.id);
     await launchApp({ account: player });
     await tapControl('Clap, 1 clap');
@@ -49,7 +49,7 @@ describe('on an award post', () => {
     expect(screen.getByLabelText('Remove your clap, 2 claps')).toBeVisible();
   });
 
-  test('an earlier clap is removed at once, and not again when the trigger catches up', async () => {
+  test('an earlier clap is removed at once, and not again after the trigger runs', async () => {
     await Promise.all([
       writeReaction(backend, team, team.head, post.id),
       writeReaction(backend, team, player, post.id),
@@ -69,7 +69,7 @@ describe('on an award post', () => {
     await tapControl('Clap, 0 claps');
     await writeReaction(backend, team, team.head, post.id);
 
-    await waitForStoredCount(2);
+    await expectStoredCount(2);
     expect(await screen.findByLabelText('Remove your clap, 2 claps')).toBeVisible();
   });
 
@@ -79,20 +79,21 @@ describe('on an award post', () => {
     await tapControl('Clap, 0 claps');
 
     expect(await screen.findByText('You don’t have permission to do that.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Clap, 0 claps')).toBeVisible();
+    expect(await screen.findByLabelText('Clap, 0 claps')).toBeVisible();
   });
 
   test('claps are disabled offline', async () => {
     const { connectivity } = await launchApp({ account: player });
-    expect(await screen.findByLabelText('Clap, 0 claps')).toBeEnabled();
+    await waitFor(() => expect(screen.getByLabelText('Clap, 0 claps')).toBeEnabled());
     connectivity.setOffline(true);
     await waitFor(() => expect(screen.getByLabelText('Clap, 0 claps')).toBeDisabled());
   });
 
-  test('claps are disabled in a closed season', async () => {
-    await closeSeason(backend, team, Date.now());
+  test('claps are disabled once the season closes', async () => {
     await launchApp({ account: player });
-    expect(await screen.findByLabelText('Clap, 0 claps')).toBeDisabled();
+    await waitFor(() => expect(screen.getByLabelText('Clap, 0 claps')).toBeEnabled());
+    await closeSeason(backend, team, Date.now());
+    await waitFor(() => expect(screen.getByLabelText('Clap, 0 claps')).toBeDisabled());
   });
 });
 
@@ -100,5 +101,5 @@ test('a badge post takes a clap', async () => {
   await addLedgerAwards(backend, team, player, createStreakAwards(10));
   await launchApp({ account: team.head });
   await tapControl('Clap, 0 claps');
-  await waitForStoredCount(1);
+  await expectStoredCount(1);
 });

@@ -10,6 +10,7 @@ import {
   addMember,
   addUnclaimedPlayers,
   createTestTeam,
+  getMiddayTimeZone,
   listSortedIds,
 } from '../support/teamFixtures';
 import { tapControl } from './support/gestures';
@@ -29,7 +30,7 @@ describe('a coach', () => {
 
   /** Players 001 and 002 have points this week and a streak that is due. 004 and 005 have no awards. */
   async function createTeamWithStats(tier = 'full') {
-    team = await createTestTeam(backend, { tier });
+    team = await createTestTeam(backend, { tier, timeZone: getMiddayTimeZone() });
     players = await addUnclaimedPlayers(backend, team, 5);
     const now = Date.now();
     const recentStats = {
@@ -99,7 +100,7 @@ describe('a player', () => {
   let services;
 
   beforeEach(async () => {
-    const team = await createTestTeam(backend);
+    const team = await createTestTeam(backend, { timeZone: getMiddayTimeZone() });
     const player = await addMember(backend, team, 'player', { displayName: 'Jordan Lee' });
     for (const category of ['performance', 'classroom', 'program']) {
       await writeAwards(backend, team, [player], { category });

@@ -21,7 +21,7 @@ import { createGroup, writeSettingsList } from '../support/settingsFixtures';
 let team;
 let viewer;
 
-function addPoints(player, time, points, overrides) {
+function addPoints(player, time, points, overrides = {}) {
   const award = createScoredAward(time, points, overrides);
   return addLedgerAwards(backend, team, player, [award], award.createdAt);
 }
@@ -131,6 +131,7 @@ describe('on a Tuesday, after awards on Friday and Monday', () => {
 
     test('live and stored boards show from the cache', async () => {
       await launchIntoTab(viewer, 'Leaderboards');
+      await screen.findByText('No points this period');
       await tapControl('Yesterday', 'radio');
       await screen.findByLabelText(/^Rank 1/);
       await quitApp();

@@ -127,7 +127,9 @@ test('a permission revoked in the phone’s settings turns notifications off', a
   resumeFromBackground();
 
   await expectSavedTokens([]);
-  expect(screen.getByLabelText('Notifications')).toHaveProp(SWITCH_VALUE_PROP, false);
+  await waitFor(() =>
+    expect(screen.getByLabelText('Notifications')).toHaveProp(SWITCH_VALUE_PROP, false),
+  );
 });
 
 test('sign-out deletes the token, the reminders and the preferences', async () => {

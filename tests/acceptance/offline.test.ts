@@ -126,8 +126,8 @@ test('case 15: a player on the coach’s phone sees and stores nothing of the co
   await screen.findByText(OFFLINE_BANNER);
 
   expect(screen.queryByText(privateNote, { includeHiddenElements: true })).toBeNull();
+  await waitFor(async () => expect(await dumpStorage()).toContain(NOTE));
   const storedText = await dumpStorage();
-  expect(storedText).toContain(NOTE);
   for (const text of [privateNote, team.head.email, `${team.head.userId}:`]) {
     expect(storedText).not.toContain(text);
   }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addLedgerAwards } from '../support/competitionFixtures';
 import { writePosts } from '../support/postFixtures';
@@ -35,7 +35,7 @@ test('a teammate sees no private award on the profile or in the feed', async () 
   await openProfile(await addMember(backend, team, 'player'));
 
   const options = { includeHiddenElements: true };
-  expect(screen.getAllByText('Public note', options)).toHaveLength(2);
+  await waitFor(() => expect(screen.getAllByText('Public note', options)).toHaveLength(2));
   expect(screen.queryByText('Private note', options)).toBeNull();
 });
 

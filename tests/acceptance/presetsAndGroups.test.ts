@@ -44,6 +44,7 @@ describe('presets', () => {
       name: `Preset ${index}`,
     }));
     await writeSettingsList(backend, team, 'presets', presets);
+    await screen.findByText('19 of 20 presets');
     await tapControl('Add preset');
     await fillField('Preset name', '  Film   study ');
     await tapControl('Program', 'radio');

@@ -132,6 +132,10 @@ test('a teacher sees Classroom presets only', async () => {
 
 test('a player has no award or sort control', async () => {
   await launchIntoTab(await addMember(backend, team, 'player'), 'Roster');
+  // Ways to earn shows that the presets have loaded.
+  await tapControl('Ways to earn');
+  await screen.findByText('Morning lift');
+  await tapControl('Back');
 
   await screen.findByText('Player 001');
   expectNoAwardControls();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { CATEGORIES, isWeekday, listDates } from '@varsity99/core';
 import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -18,10 +19,10 @@ import { setUpNetwork } from './support/network';
 import { backend } from './support/phone';
 import { addLedgerAwards } from '../support/competitionFixtures';
 
-const PREVIOUS_MONTH = format(addMonths(new Date(), -1), 'yyyy-MM');
+const FIXTURE_MONTH = format(addMonths(new Date(), -1), 'yyyy-MM');
 const WEEKDAYS = listDates({
-  startDate: `${PREVIOUS_MONTH}-01`,
-  endDate: `${PREVIOUS_MONTH}-28`,
+  startDate: `${FIXTURE_MONTH}-01`,
+  endDate: `${FIXTURE_MONTH}-28`,
 }).filter(isWeekday);
 
 const network = setUpNetwork();
@@ -40,7 +41,9 @@ function createBalancedAwards(pointsPerCategory) {
 async function openScoring() {
   await network.launchApp({ account: team.head });
   await tapControls('Settings', /Team Settings/, /Scoring/);
-  await tapControl('Previous month');
+  // The calendar opens on the current month, which can change while this file runs.
+  const monthCount = differenceInCalendarMonths(new Date(), parseISO(WEEKDAYS[0]));
+  await tapControls(...Array(monthCount).fill('Previous month'));
 }
 
 function tapDate(date) {
