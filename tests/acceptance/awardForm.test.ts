@@ -51,7 +51,7 @@ test('acceptance 4: a teacher’s category is fixed to Classroom', async () => {
   expect(await screen.findByText('+5 Classroom to Jordan Lee')).toBeOnTheScreen();
 });
 
-test('one award to 150 players lands whole', async () => {
+test('one award to 150 players updates the stats of all 150', async () => {
   await addUnclaimedPlayers(backend, team, 149);
   await openAwardForm(team.head);
   await tapControl('Choose players');

@@ -129,7 +129,7 @@ test('an unreachable sign-in service shows an inline error', async () => {
   expect(await screen.findByText(UNREACHABLE_MESSAGE)).toBeVisible();
 });
 
-test('the feed catches up when airplane mode ends', async () => {
+test('the feed resynchronizes when airplane mode ends', async () => {
   await openEmptyFeed();
   network.setAirplaneMode(true);
   await giveAwards(backend, team, [player], { note: NOTE });

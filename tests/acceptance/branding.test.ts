@@ -78,21 +78,6 @@ test('acceptance 10: a 2 MB PNG logo and #0B3D91 show in a member’s header', a
   await fillField('Primary color', '#0B3D91');
   await saveBranding();
 
-  expect(launchImageLibraryAsync).toHaveBeenCalledWith({
-    mediaTypes: ['images'],
-    allowsEditing: false,
-    quality: 1,
-    preferredAssetRepresentationMode: 'current',
-  });
-  expect(imageContext.crop).toHaveBeenCalledWith({
-    originX: 200,
-    originY: 0,
-    width: 800,
-    height: 800,
-  });
-  expect(imageContext.resize).toHaveBeenCalledWith({ width: 256, height: 256 });
-  expect(image.saveAsync).toHaveBeenCalledWith({ format: 'png', base64: true });
-
   await launchApp({ account: player });
   const header = await screen.findByTestId('header');
   expect(await within(header).findByLabelText(LOGO_LABEL)).toHaveProp('source', { uri: LOGO_URL });
@@ -124,7 +109,7 @@ test('a new name and a palette color show in the preview, and are saved', async 
   expect(await readTeam(backend, team)).toMatchObject({ name: 'Hawks', primaryColor: '#FFC72C' });
 });
 
-test('a color changed on another phone is kept beside a typed name', async () => {
+test('a color changed on another phone is merged with a typed name', async () => {
   await openBranding();
   await fillField('Team name', 'Hawks');
   await backend.db.doc(`teams/${team.teamId}`).update({ primaryColor: '#7A0019' });
@@ -132,6 +117,27 @@ test('a color changed on another phone is kept beside a typed name', async () =>
   await saveBranding();
 
   expect(await readTeam(backend, team)).toMatchObject({ name: 'Hawks', primaryColor: '#7A0019' });
+});
+
+test('a PNG logo is cropped to its center square and resized to 256 pixels', async () => {
+  await openBranding();
+  await chooseLogo();
+  await screen.findByLabelText(LOGO_LABEL);
+
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith({
+    mediaTypes: ['images'],
+    allowsEditing: false,
+    quality: 1,
+    preferredAssetRepresentationMode: 'current',
+  });
+  expect(imageContext.crop).toHaveBeenCalledWith({
+    originX: 200,
+    originY: 0,
+    width: 800,
+    height: 800,
+  });
+  expect(imageContext.resize).toHaveBeenCalledWith({ width: 256, height: 256 });
+  expect(image.saveAsync).toHaveBeenCalledWith({ format: 'png', base64: true });
 });
 
 test('a HEIC photo is stored as a JPEG', async () => {

@@ -40,7 +40,7 @@ describe('with a group selected', () => {
     await tapControl('Select');
   });
 
-  test('unticked and removed players get no award', async () => {
+  test('unchecked and removed players get no award', async () => {
     await tapControl(/^Player 002/, 'checkbox');
     await markRemoved(backend, team, varsityPlayers[2]);
     await tapControl('+2 Morning lift', 'radio');

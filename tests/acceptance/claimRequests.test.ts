@@ -188,7 +188,7 @@ describe('the coach', () => {
     expect(await readMembershipId(account)).toBeUndefined();
   });
 
-  test('loses the dialog of a request that another coach resolves', async () => {
+  test('sees a request’s dialog close when another coach resolves it', async () => {
     const [account] = await openRequests('Jordan Lee', 'Sam Okafor');
     await tapControl('Decline: Jordan Lee');
     await screen.findByText('Decline Jordan Lee?');

@@ -97,7 +97,7 @@ describe('on an award post', () => {
   });
 });
 
-test('a badge post takes a clap', async () => {
+test('a badge post accepts a clap', async () => {
   await addLedgerAwards(backend, team, player, createStreakAwards(10));
   await launchApp({ account: team.head });
   await tapControl('Clap, 0 claps');

@@ -55,14 +55,20 @@ describe('a coach', () => {
     );
   }
 
-  test('sees the week’s recognition and balance, and awards every expiring streak', async () => {
+  test('sees the week’s recognition and category balance', async () => {
     await createTeamWithStats();
     await launchIntoTab(team.head, 'Insights');
 
     expect(await screen.findByText('2 of 5 recognized this week')).toBeVisible();
     expect(screen.getByLabelText('Performance: 12 points, 60%')).toBeVisible();
     expect(screen.getByText(/^Citizen gets the least credit/)).toBeVisible();
+  });
+
+  test('awards every player whose streak expires today', async () => {
+    await createTeamWithStats();
+    await launchIntoTab(team.head, 'Insights');
     await tapControl('Award all 2');
+
     await expectSubmittedRecipients(players.slice(0, 2));
   });
 

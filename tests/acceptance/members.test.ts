@@ -70,12 +70,21 @@ test('the head coach removes a player and restores them', async () => {
   expect((await readMember(backend, team, player)).status).toBe('active');
 });
 
-test('an assistant edits a player, and an invalid jersey is refused first', async () => {
+test('an invalid jersey number is refused until it is corrected', async () => {
   await openPlayerProfile(assistant);
   await tapControl('Edit');
   await fillField(/^Jersey/, '1234');
   await tapControl('Save');
   await expectText('Use 1 to 3 digits');
+
+  await fillField(/^Jersey/, '123');
+  await tapControl('Save');
+  await expectText('Player saved');
+});
+
+test('an assistant edits a player', async () => {
+  await openPlayerProfile(assistant);
+  await tapControl('Edit');
   await fillField(/^Jersey/, '00');
   await fillField(/^Grad year/, '2029');
   await fillField(/name$/i, 'Jordan Lee-Park');

@@ -54,7 +54,7 @@ test('acceptance 9: in airplane mode, submit is disabled and the feed stays visi
   await expectOfflineAwardForm();
 });
 
-test('acceptance 9: the same holds after a restart in airplane mode', async () => {
+test('acceptance 9: after an offline restart, submit is disabled and the feed is visible', async () => {
   await loadFeedAndRoster();
   network.setAirplaneMode(true);
   await network.launchApp();
@@ -84,7 +84,7 @@ test('a cold start with every connection stalled shows the cache, then reconcile
   expect(await screen.findByText('Led the warm-up')).toBeVisible();
 });
 
-test('sign-out does not wait for a stalled Auth start, and holds once Auth answers', async () => {
+test('sign-out does not wait for a stalled Auth start, and persists after Auth responds', async () => {
   await loadFeedAndRoster();
   await restartWithStalledNetwork();
   await tapControl('Settings');
@@ -96,7 +96,7 @@ test('sign-out does not wait for a stalled Auth start, and holds once Auth answe
   expect(screen.getByText('Welcome back')).toBeVisible();
 });
 
-test('a sign-out that Auth had not stored when the app quit holds after a restart', async () => {
+test('a sign-out that Auth had not stored when the app quit persists after a restart', async () => {
   await loadFeedAndRoster();
   await restartWithStalledNetwork();
   await tapControl('Settings');

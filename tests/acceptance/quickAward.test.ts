@@ -105,7 +105,7 @@ test('case 13: Retry on a row whose reply was lost leaves one award', async () =
   expect(await listAwards(backend, team)).toHaveLength(1);
 });
 
-test('a failed tap outlasts its row and a change of preset', async () => {
+test('a failed award can be retried after its row is filtered out and the preset changes', async () => {
   saveAwardBatch.mockRejectedValueOnce(new RequestError('unreachable'));
   await armPreset();
   await tapPlayer(players[0]);

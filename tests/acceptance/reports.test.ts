@@ -45,7 +45,7 @@ beforeEach(async () => {
   });
 });
 
-test('exports the standings of an earlier season, and deletes the file on leaving', async () => {
+test('exports the standings of an earlier season', async () => {
   await closeSeason(backend, team, Date.now());
   await startNextSeason(backend, team);
   await openReports();
@@ -59,6 +59,14 @@ test('exports the standings of an earlier season, and deletes the file on leavin
     { Rank: '1', Player: 'Player 002', 'Total points': '14' },
     { Rank: '2', Player: 'Player 001', 'Total points': '10' },
   ]);
+});
+
+test('leaving Reports deletes the exported file', async () => {
+  await openReports();
+  await tapControl('Export standings');
+  const { file } = await waitForSharedFile();
+  expect(listCachedFiles()).toContain(file.name);
+
   await tapControl('Back');
   await waitFor(() => expect(listCachedFiles()).toEqual([]));
 });

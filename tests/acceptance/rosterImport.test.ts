@@ -62,7 +62,7 @@ describe('paste', () => {
     expect(await readPlayers()).toEqual([]);
   });
 
-  test('likely duplicates start unticked', async () => {
+  test('likely duplicates start unchecked', async () => {
     await addMember(backend, team, 'player', { displayName: 'Jordan Lee' });
     await previewText('JORDAN LEE\nSam Okafor\nSamuel Okafor');
 
@@ -73,7 +73,7 @@ describe('paste', () => {
     );
   });
 
-  test('a selection over the open slots is blocked until rows are unticked', async () => {
+  test('a selection over the open slots is blocked until rows are unchecked', async () => {
     await addUnclaimedPlayers(backend, team, 149);
     await previewText('Jordan Lee\nSam Okafor');
     await screen.findByText('The roster has 1 open spot. Untick 1 to continue.');
@@ -85,7 +85,7 @@ describe('paste', () => {
     expect((await readPlayers()).at(-1).displayName).toBe('Sam Okafor');
   });
 
-  test('each bad row is listed with its number and cause', async () => {
+  test('each invalid row is listed with its number and cause', async () => {
     await previewText('Name,Jersey\nJordan Lee,1x\n,7\n,8\nSam Okafor,9\n,10');
 
     expect(await screen.findByText('Rows 3–4, 6 skipped')).toBeOnTheScreen();
@@ -191,7 +191,7 @@ describe('by hand', () => {
     expect(await readPlayers()).toHaveLength(2);
   });
 
-  test('a typed name outlasts an import from another source', async () => {
+  test('a typed name persists after an import from another source', async () => {
     await openImport('By hand');
     await fillField('Name', 'Jordan Lee');
     await tapControl('Paste', 'radio');

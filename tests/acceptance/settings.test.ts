@@ -42,7 +42,7 @@ test('a player joins a second team, skips its tutorial and switches back', async
   });
 });
 
-test('a player who leaves gets no loss dialog', async () => {
+test('a player who leaves sees no removal dialog', async () => {
   await launchIntoSettings(player, 'Leave team', 'Leave');
 
   await expectText('Join with a code');
@@ -63,11 +63,16 @@ test('a replayed tutorial has no leaderboard card on the Awards tier, and ends i
   await expectText('Replay tutorial');
 });
 
-test('without a team, Settings opens the configured links and signs out', async () => {
+test('without a team, Settings opens the configured links', async () => {
   const account = await backend.createAccount();
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-  await launchIntoSettings(account, 'Contact support', 'Privacy policy', 'Sign out');
+  await launchIntoSettings(account, 'Contact support', 'Privacy policy');
 
   expect(openUrl.mock.calls).toEqual([[DEMO_LINKS.supportUrl], [DEMO_LINKS.privacyUrl]]);
+});
+
+test('a user without a team signs out from Settings', async () => {
+  await launchIntoSettings(await backend.createAccount(), 'Sign out');
+
   await expectText('Welcome back');
 });

@@ -101,7 +101,7 @@ test('concurrent and repeated runs write a board once', async () => {
   expect(await listUpdateTimes()).toEqual(expectedTimes);
 });
 
-test('one run catches up on three missed days and the week that ended among them', async () => {
+test('one run backfills three missed days and the week that ended among them', async () => {
   await runSchedule('2026-10-10T05:00Z');
   await giveAwardsAt(backend, team, player, [
     '2026-10-10T17:00Z',
@@ -123,7 +123,7 @@ test('one run catches up on three missed days and the week that ended among them
   expect((await readSeason(backend, team)).nextRolloverAt).toBe(Date.parse('2026-10-14T05:00Z'));
 });
 
-test('one run catches up on more days than a commit holds, and stores no empty board', async () => {
+test('one run backfills more days than a commit holds, and stores no empty board', async () => {
   await giveAwardsAt(backend, team, player, ['2027-03-01T18:00Z']);
 
   await runSchedule('2027-03-02T18:00Z');

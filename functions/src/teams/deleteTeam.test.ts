@@ -58,7 +58,7 @@ describe('a team with two seasons', () => {
     expect(await findPathsContaining(backend, [otherTeam.teamId])).toEqual(pathsBefore);
   });
 
-  test('repeated calls complete a deletion that is interrupted after ever more writes', async () => {
+  test('repeated calls complete a deletion that is interrupted at increasing write counts', async () => {
     let writeCount = 1;
     while (await interruptAfterWrites(writeCount, () => callAs(team.head))) writeCount += 1;
 

@@ -16,7 +16,7 @@ export const backend = createBackend(DEMO_PROJECT_ID);
 
 let runningApp = null;
 
-/** Ends the app's process, as far as a test can. AsyncStorage stays. */
+/** Unmounts the app and deletes its Firebase client. AsyncStorage persists. */
 export async function quitApp() {
   if (!runningApp) return;
   const { view, services } = runningApp;
@@ -29,7 +29,7 @@ afterEach(quitApp);
 
 /**
  * Renders the real App with a new Firebase client, and returns its services. A second call in one
- * test is a restart. `ports` can point at proxies, and `services` overrides the stand-ins.
+ * test is a restart. `ports` can point at proxies, and `services` overrides the fakes.
  */
 export async function launchApp({ account, ports, services: overrides } = {}) {
   await quitApp();

@@ -2,7 +2,7 @@ const resolveWithWorklets = require('react-native-worklets/jest/resolver');
 
 /**
  * Packages whose CommonJS build is behind the `node` condition. Auth and Firestore keep their React
- * Native builds, so Firestore speaks WebChannel as on a phone. Over gRPC, the emulator sometimes
+ * Native builds, so Firestore uses WebChannel as on a phone. Over gRPC, the emulator sometimes
  * corrupts a stream that has several listeners.
  */
 const NODE_BUILD_REQUEST = /^(firebase|@firebase\/(?!auth$|firestore$)|jose$|uuid$)/;
