@@ -2,12 +2,10 @@ import {
   filterPostByPlayer,
   getReactionId,
   getSeasonPath,
-  getTeamPath,
   isStaffRole,
   type AwardPost,
   type FeedPost,
   type Member,
-  type PostReport,
   type Reaction,
   type SeasonKey,
 } from '@varsity99/core';
@@ -26,7 +24,7 @@ import {
 
 import { getReference } from './collections';
 import { createCollectionQuery, createDocumentQuery, type LiveQuery } from './liveQuery';
-import { commitWrites, enforceTimeout } from './requests';
+import { enforceTimeout } from './requests';
 
 function filterVisiblePosts(posts: Query<FeedPost>, viewer: Member): Query<FeedPost> {
   if (isStaffRole(viewer.role)) return posts;
@@ -110,15 +108,4 @@ export function saveReaction(db: Firestore, key: ReactionKey, hasReacted: boolea
       ? setDoc(reference, { awardId: postId, membershipId, createdAt: serverTimestamp() })
       : deleteDoc(reference),
   );
-}
-
-export function createPostReport(
-  db: Firestore,
-  teamId: string,
-  report: Omit<PostReport, 'createdAt'>,
-): Promise<void> {
-  const reference = getReference(db, getTeamPath(teamId, 'postReports'), report.id);
-  return commitWrites(db, async (transaction) => {
-    transaction.set(reference, { ...report, createdAt: serverTimestamp() });
-  });
 }

@@ -1,6 +1,9 @@
 import { canRevokeAward, filterPostByPlayer, type AwardPost, type FeedPost } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 
+import { AppDialog } from './AppDialog';
+import { PostReportDialog } from './PostReportDialog';
+import { RevokePostDialog } from './RevokePostDialog';
 import { AppButton } from '../components/base/AppButton';
 import { AppText } from '../components/base/AppText';
 import { MemberAvatar } from '../components/base/MemberAvatar';
@@ -8,9 +11,6 @@ import { formatPostSummary, listPostPlayers } from '../components/feed/postTexts
 import { ListRow } from '../components/layout/ListRow';
 import { useCurrentTeam } from '../stores/team/currentTeam';
 import { getText } from '../translations';
-import { AppDialog } from './AppDialog';
-import { ReportPostDialog } from './ReportPostDialog';
-import { RevokePostDialog } from './RevokePostDialog';
 
 type MenuStep =
   { name: 'menu' | 'report' } | { name: 'pickPlayer' | 'revoke'; awardPost: AwardPost };
@@ -27,7 +27,7 @@ export function PostMenuDialog({ post, onClose }: PostMenuDialogProps): ReactEle
     <AppButton variant="secondary" label={getText('common.cancel')} onPress={onClose} />
   );
 
-  if (step.name === 'report') return <ReportPostDialog postId={post.id} onClose={onClose} />;
+  if (step.name === 'report') return <PostReportDialog postId={post.id} onClose={onClose} />;
   if (step.name === 'revoke') return <RevokePostDialog post={step.awardPost} onClose={onClose} />;
   if (step.name === 'pickPlayer') {
     return (

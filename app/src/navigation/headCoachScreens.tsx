@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { RootStack } from './routes';
 import { EditGroupScreen } from '../screens/awards/EditGroupScreen';
 import { EditPresetScreen } from '../screens/awards/EditPresetScreen';
 import { GroupsScreen } from '../screens/awards/GroupsScreen';
@@ -11,7 +12,6 @@ import { BrandingScreen } from '../screens/teamSettings/BrandingScreen';
 import { PostReportsScreen } from '../screens/teamSettings/PostReportsScreen';
 import { TeamSettingsScreen } from '../screens/teamSettings/TeamSettingsScreen';
 import { getText } from '../translations';
-import { RootStack } from './routes';
 
 export function renderHeadCoachScreens(): ReactElement {
   return (
@@ -44,7 +44,7 @@ export function renderHeadCoachScreens(): ReactElement {
       <RootStack.Screen
         name="PostReports"
         component={PostReportsScreen}
-        options={{ title: getText('reportReview.title') }}
+        options={{ title: getText('postReports.title') }}
       />
       <RootStack.Screen
         name="Presets"

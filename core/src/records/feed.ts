@@ -32,7 +32,7 @@ export interface Reaction {
 }
 
 export const REPORT_REASONS = ['unkind', 'private', 'inaccurate', 'other'] as const;
-export type ReportReason = (typeof REPORT_REASONS)[number];
+export type PostReportReason = (typeof REPORT_REASONS)[number];
 
 /** An open report. Resolving it deletes every report of the same post. */
 export interface PostReport {
@@ -40,6 +40,6 @@ export interface PostReport {
   seasonId: string;
   postId: string;
   reporterMembershipId: string;
-  reason: ReportReason;
+  reason: PostReportReason;
   createdAt: number;
 }

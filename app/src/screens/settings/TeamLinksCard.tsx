@@ -5,14 +5,14 @@ import { tints } from '../../../theme';
 import { Card } from '../../components/layout/Card';
 import { MenuRow } from '../../components/settings/MenuRow';
 import { useRootNavigation } from '../../navigation/routes';
-import { useReportAlertText } from '../../stores/feed/useReportGroups';
+import { usePostReportAlertText } from '../../stores/feed/usePostReportGroups';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 
 export function TeamLinksCard(): ReactElement {
   const navigation = useRootNavigation();
   const { season, viewer } = useCurrentTeam();
-  const reportAlertText = useReportAlertText();
+  const postReportAlertText = usePostReportAlertText();
   return (
     <Card title={getText('settings.teamSection')}>
       {isHeadCoachRole(viewer.role) && (
@@ -21,9 +21,9 @@ export function TeamLinksCard(): ReactElement {
           tint={tints.info}
           title={getText('teamSettings.title')}
           subtitle={getText(
-            reportAlertText ? 'teamSettings.reportedPosts' : 'settings.teamSettingsHelper',
+            postReportAlertText ? 'teamSettings.reportedPosts' : 'settings.teamSettingsHelper',
           )}
-          alertText={reportAlertText}
+          alertText={postReportAlertText}
           onPress={() => navigation.navigate('TeamSettings')}
         />
       )}

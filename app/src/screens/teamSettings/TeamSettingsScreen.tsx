@@ -11,7 +11,7 @@ import { TierDialog } from '../../modals/TierDialog';
 import { formatTimeZone, TimeZoneDialog } from '../../modals/TimeZoneDialog';
 import { TransferTeamDialog } from '../../modals/TransferTeamDialog';
 import type { ScreenProps } from '../../navigation/routes';
-import { useReportAlertText } from '../../stores/feed/useReportGroups';
+import { usePostReportAlertText } from '../../stores/feed/usePostReportGroups';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 
@@ -24,7 +24,7 @@ const DIALOGS = {
 
 export function TeamSettingsScreen({ navigation }: ScreenProps<'TeamSettings'>): ReactElement {
   const { team, logoUrl } = useCurrentTeam();
-  const reportAlertText = useReportAlertText();
+  const postReportAlertText = usePostReportAlertText();
   const [dialogName, setDialogName] = useState<keyof typeof DIALOGS | null>(null);
   const Dialog = dialogName && DIALOGS[dialogName];
 
@@ -42,7 +42,7 @@ export function TeamSettingsScreen({ navigation }: ScreenProps<'TeamSettings'>):
           icon="flag-outline"
           tint={tints.warning}
           title={getText('teamSettings.reportedPosts')}
-          alertText={reportAlertText}
+          alertText={postReportAlertText}
           onPress={() => navigation.navigate('PostReports')}
         />
       </Card>

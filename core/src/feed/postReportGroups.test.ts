@@ -1,4 +1,4 @@
-import { groupReportsByPost } from './reportGroups';
+import { groupPostReports } from './postReportGroups';
 
 test('reports are grouped by season and post, newest first', () => {
   const reports = ['fall', 'spring', 'fall'].map((seasonId, createdAt) => ({
@@ -6,7 +6,7 @@ test('reports are grouped by season and post, newest first', () => {
     postId: 'badge',
     createdAt,
   }));
-  expect(groupReportsByPost(reports).map((group) => group.reports)).toEqual([
+  expect(groupPostReports(reports).map((group) => group.reports)).toEqual([
     [reports[2], reports[0]],
     [reports[1]],
   ]);

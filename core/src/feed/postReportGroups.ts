@@ -1,7 +1,7 @@
 import type { PostReport } from '../records/feed';
 
 /** The open reports of one post, which are resolved together. */
-export interface ReportGroup {
+export interface PostReportGroup {
   /** Unique across seasons, unlike the `postId` of a badge post. */
   key: string;
   seasonId: string;
@@ -11,8 +11,8 @@ export interface ReportGroup {
 }
 
 /** Returns one group per post, with the most recently reported post first. */
-export function groupReportsByPost(reports: readonly PostReport[]): ReportGroup[] {
-  const groupsByKey = new Map<string, ReportGroup>();
+export function groupPostReports(reports: readonly PostReport[]): PostReportGroup[] {
+  const groupsByKey = new Map<string, PostReportGroup>();
   for (const report of [...reports].sort((left, right) => right.createdAt - left.createdAt)) {
     const { seasonId, postId } = report;
     const key = `${seasonId}/${postId}`;

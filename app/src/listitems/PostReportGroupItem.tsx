@@ -1,4 +1,4 @@
-import { findMember, type FeedPost, type ReportGroup } from '@varsity99/core';
+import { findMember, type FeedPost, type PostReportGroup } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -16,7 +16,7 @@ import { RowCard } from '../components/layout/RowCard';
 import { ButtonRow } from '../components/settings/ButtonRow';
 import { RequestDialog } from '../modals/RequestDialog';
 import { useNow } from '../stores/deviceStore';
-import { useReportedPost } from '../stores/feed/useReportGroups';
+import { useReportedPost } from '../stores/feed/usePostReportGroups';
 import { useCurrentTeam } from '../stores/team/currentTeam';
 import { useCallable } from '../stores/useCallable';
 import { getText } from '../translations';
@@ -25,7 +25,7 @@ import { formatShortDate } from '../translations/formats';
 function PostSummary({ post }: { post: FeedPost | null }): ReactElement {
   const { team } = useCurrentTeam();
   const now = useNow();
-  if (!post) return <AppText variant="secondary">{getText('reportReview.postGone')}</AppText>;
+  if (!post) return <AppText variant="secondary">{getText('postReports.postGone')}</AppText>;
 
   return (
     <>
@@ -45,7 +45,7 @@ function PostSummary({ post }: { post: FeedPost | null }): ReactElement {
   );
 }
 
-export function ReportGroupItem({ group }: { group: ReportGroup }): ReactElement {
+export function PostReportGroupItem({ group }: { group: PostReportGroup }): ReactElement {
   const { team } = useCurrentTeam();
   const postResult = useReportedPost(group);
   const resolvePostReport = useCallable('resolvePostReport');
@@ -65,11 +65,11 @@ export function ReportGroupItem({ group }: { group: ReportGroup }): ReactElement
       {group.reports.map((report) => (
         <ListRow
           key={report.id}
-          title={getText(`reportReview.reasons.${report.reason}.label`)}
-          subtitle={getText('reportReview.reportedBy', {
+          title={getText(`postReports.reasons.${report.reason}.label`)}
+          subtitle={getText('postReports.reportedBy', {
             name:
               findMember(team, report.reporterMembershipId)?.displayName ??
-              getText('reportReview.formerMember'),
+              getText('postReports.formerMember'),
             date: formatShortDate(report.createdAt),
           })}
           leading={<IconCircle icon="flag" size={32} tint={tints.error} />}
@@ -77,37 +77,35 @@ export function ReportGroupItem({ group }: { group: ReportGroup }): ReactElement
       ))}
       {post && !canRevoke && (
         <AppText variant="helper">
-          {getText(
-            post.postType === 'badge' ? 'reportReview.badgeNote' : 'reportReview.closedNote',
-          )}
+          {getText(post.postType === 'badge' ? 'postReports.badgeNote' : 'postReports.closedNote')}
         </AppText>
       )}
       <ButtonRow>
         <AppButton
           variant="secondary"
-          label={getText('reportReview.dismiss.open')}
+          label={getText('postReports.dismiss.open')}
           onPress={() => setAction('dismiss')}
         />
         {canRevoke && (
           <AppButton
             variant="destructive"
-            label={getText('reportReview.revoke.open')}
+            label={getText('postReports.revoke.open')}
             onPress={() => setAction('revoke')}
           />
         )}
       </ButtonRow>
       {action && (
         <RequestDialog
-          title={getText(`reportReview.${action}.title`)}
-          message={getText(`reportReview.${action}.message`, {
+          title={getText(`postReports.${action}.title`)}
+          message={getText(`postReports.${action}.message`, {
             count: post?.playerMembershipIds.length ?? 1,
           })}
-          confirmLabel={getText(`reportReview.${action}.confirm`)}
+          confirmLabel={getText(`postReports.${action}.confirm`)}
           isDestructive={action === 'revoke'}
           sendRequest={() =>
             resolvePostReport({ teamId: team.id, reportId: group.reports[0].id, action })
           }
-          successMessage={getText(`reportReview.${action}.done`)}
+          successMessage={getText(`postReports.${action}.done`)}
           onClose={() => setAction(null)}
         />
       )}

@@ -1,23 +1,23 @@
-import { REPORT_REASONS, type ReportReason } from '@varsity99/core';
+import { REPORT_REASONS, type PostReportReason } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { OptionRow } from '../components/settings/OptionRow';
-import { useReportPost } from '../stores/feed/useReportPost';
-import { getText } from '../translations';
 import { RequestDialog } from './RequestDialog';
+import { OptionRow } from '../components/settings/OptionRow';
+import { useCreatePostReport } from '../stores/feed/useCreatePostReport';
+import { getText } from '../translations';
 
-interface ReportPostDialogProps {
+interface PostReportDialogProps {
   postId: string;
   onClose: () => void;
 }
 
-export function ReportPostDialog({ postId, onClose }: ReportPostDialogProps): ReactElement {
-  const reportPost = useReportPost();
-  const [selectedReason, setSelectedReason] = useState<ReportReason | null>(null);
+export function PostReportDialog({ postId, onClose }: PostReportDialogProps): ReactElement {
+  const createPostReport = useCreatePostReport();
+  const [selectedReason, setSelectedReason] = useState<PostReportReason | null>(null);
 
-  async function sendReport(): Promise<void> {
-    if (selectedReason !== null) await reportPost(postId, selectedReason);
+  async function sendPostReport(): Promise<void> {
+    if (selectedReason !== null) await createPostReport(postId, selectedReason);
   }
 
   return (
@@ -26,7 +26,7 @@ export function ReportPostDialog({ postId, onClose }: ReportPostDialogProps): Re
       message={getText('postMenu.reportMessage')}
       confirmLabel={getText('postMenu.reportConfirm')}
       isConfirmDisabled={selectedReason === null}
-      sendRequest={sendReport}
+      sendRequest={sendPostReport}
       successMessage={getText('postMenu.reported')}
       onClose={onClose}
     >
@@ -34,7 +34,7 @@ export function ReportPostDialog({ postId, onClose }: ReportPostDialogProps): Re
         {REPORT_REASONS.map((reason) => (
           <OptionRow
             key={reason}
-            title={getText(`reportReview.reasons.${reason}.label`)}
+            title={getText(`postReports.reasons.${reason}.label`)}
             isSelected={reason === selectedReason}
             onSelect={() => setSelectedReason(reason)}
           />
