@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing, tints, touchTargetSize } from '../../theme';
-import { formatPreset } from '../components/awards/PresetChips';
+import { formatPreset } from '../components/awards/awardTexts';
 import { PresetPoints } from '../components/awards/PresetPoints';
 import { AppButton } from '../components/base/AppButton';
 import { AppText } from '../components/base/AppText';

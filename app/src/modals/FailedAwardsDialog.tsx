@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { formatPreset } from '../components/awards/PresetChips';
+import { AppDialog } from './AppDialog';
+import { formatPreset } from '../components/awards/awardTexts';
 import { AppButton } from '../components/base/AppButton';
 import { AppText } from '../components/base/AppText';
 import { MemberAvatar } from '../components/base/MemberAvatar';
@@ -11,7 +12,6 @@ import type { FailedAward } from '../stores/awards/quickAward';
 import type { QuickAwardActions } from '../stores/awards/useQuickAwards';
 import { useIsOffline } from '../stores/deviceStore';
 import { getText } from '../translations';
-import { AppDialog } from './AppDialog';
 
 interface FailedAwardsDialogProps {
   failedAwards: readonly FailedAward[];

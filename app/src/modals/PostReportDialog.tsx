@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RequestDialog } from './RequestDialog';
-import { OptionRow } from '../components/settings/OptionRow';
+import { RadioRow } from '../components/forms/RadioRow';
 import { useCreatePostReport } from '../stores/feed/useCreatePostReport';
 import { getText } from '../translations';
 
@@ -32,7 +32,7 @@ export function PostReportDialog({ postId, onClose }: PostReportDialogProps): Re
     >
       <View role="radiogroup">
         {REPORT_REASONS.map((reason) => (
-          <OptionRow
+          <RadioRow
             key={reason}
             title={getText(`postReports.reasons.${reason}.label`)}
             isSelected={reason === selectedReason}

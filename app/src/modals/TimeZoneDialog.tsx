@@ -2,14 +2,14 @@ import { getTimeZoneCity, searchTimeZones, TIME_ZONES, US_TIME_ZONES } from '@va
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { RequestDialog } from './RequestDialog';
 import { AppText } from '../components/base/AppText';
+import { RadioRow } from '../components/forms/RadioRow';
 import { SearchField } from '../components/forms/SearchField';
-import { OptionRow } from '../components/settings/OptionRow';
 import { getDeviceTimeZone } from '../services/deviceTimeZone';
 import { useCurrentTeam } from '../stores/team/currentTeam';
 import { useCallable } from '../stores/useCallable';
 import { getText } from '../translations';
-import { RequestDialog } from './RequestDialog';
 
 const MAX_MATCH_COUNT = 60;
 
@@ -47,7 +47,7 @@ export function TimeZoneDialog({ onClose }: { onClose: () => void }): ReactEleme
       {visibleZones.length === 0 && <AppText>{getText('timeZonePicker.noMatches')}</AppText>}
       <View role="radiogroup">
         {visibleZones.slice(0, MAX_MATCH_COUNT).map((timeZone) => (
-          <OptionRow
+          <RadioRow
             key={timeZone}
             title={formatTimeZone(timeZone)}
             subtitle={timeZone === deviceZone ? getText('timeZonePicker.deviceZone') : timeZone}

@@ -1,12 +1,12 @@
 import { isHeadCoachRole, listActiveStaff } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 
+import { RequestDialog } from './RequestDialog';
 import { MemberAvatar } from '../components/base/MemberAvatar';
-import { OptionRow } from '../components/settings/OptionRow';
+import { RadioRow } from '../components/forms/RadioRow';
 import { useCurrentTeam } from '../stores/team/currentTeam';
 import { useCallable } from '../stores/useCallable';
 import { getText } from '../translations';
-import { RequestDialog } from './RequestDialog';
 
 export function TransferTeamDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { team } = useCurrentTeam();
@@ -28,7 +28,7 @@ export function TransferTeamDialog({ onClose }: { onClose: () => void }): ReactE
       onClose={onClose}
     >
       {candidates.map((candidate) => (
-        <OptionRow
+        <RadioRow
           key={candidate.membershipId}
           title={candidate.displayName}
           subtitle={getText(`roles.${candidate.role}`)}

@@ -2,19 +2,16 @@ import type { Preset } from '@varsity99/core';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { formatPreset } from './awardTexts';
 import { categoryTints, colors, touchTargetSize } from '../../../theme';
 import { useAwardablePresets } from '../../stores/awards/usePresets';
 import { getText } from '../../translations';
 import { AppButton } from '../base/AppButton';
 import { AppText } from '../base/AppText';
 import { CATEGORY_ICONS } from '../base/CategoryChip';
-import { ChipScroller, ChoiceChip } from '../forms/ChoiceChip';
+import { ChoiceChip } from '../forms/ChoiceChip';
+import { ChipScroller } from '../layout/ChipScroller';
 import { Row } from '../layout/Row';
-
-/** Formats as "+2 Morning lift". */
-export function formatPreset({ name, points }: Preset): string {
-  return getText('presets.label', { name, points });
-}
 
 interface PresetChipsProps {
   selectedPreset: Preset | undefined;

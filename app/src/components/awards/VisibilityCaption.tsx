@@ -1,15 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatVisibility } from './awardTexts';
 import { colors, spacing } from '../../../theme';
-import { getText } from '../../translations';
 import { AppIcon } from '../base/AppIcon';
 import { AppText } from '../base/AppText';
 import { Row } from '../layout/Row';
-
-export function formatVisibility(isPublic: boolean): string {
-  return getText(isPublic ? 'award.publicCaption' : 'award.privateCaption');
-}
 
 /** Says who will see an award, beside the button that gives it. */
 export function VisibilityCaption({ isPublic }: { isPublic: boolean }): ReactElement {

@@ -17,7 +17,7 @@ import { getText } from '../../translations';
 import { formatShortDate } from '../../translations/formats';
 import { AppIcon } from '../base/AppIcon';
 import { AppText } from '../base/AppText';
-import { FractionBar } from '../insights/FractionBar';
+import { FractionBar } from '../base/FractionBar';
 import { Card } from '../layout/Card';
 import { Fill, Row } from '../layout/Row';
 

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { colors, spacing, tints, type Tint } from '../../../theme';
 import type { IconName } from '../base/AppIcon';
@@ -41,24 +41,7 @@ export function ChoiceChip({
   );
 }
 
-/** A line of chips that scrolls sideways. */
-export function ChipScroller({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrollerContent}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', maxWidth: '100%' },
   chip: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  scrollerContent: { gap: spacing.sm },
 });

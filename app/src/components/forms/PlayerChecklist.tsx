@@ -8,7 +8,7 @@ import { SelectionBar } from './SelectionBar';
 import { getText } from '../../translations';
 import { formatPlayerDetails } from '../../translations/formats';
 import { MemberAvatar } from '../base/MemberAvatar';
-import { NoMatchesCard } from '../player/NoMatchesCard';
+import { NoMatchesCard } from '../feedback/NoMatchesCard';
 
 export interface PlayerChecklistProps {
   players: readonly Member[];

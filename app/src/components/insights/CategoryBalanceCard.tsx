@@ -8,14 +8,14 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DashboardCard } from './DashboardCard';
-import { FractionBar } from './FractionBar';
 import { categoryTints, spacing, tints } from '../../../theme';
 import { getText } from '../../translations';
 import { formatPercent, formatPointCount } from '../../translations/numberFormats';
 import { AppIcon } from '../base/AppIcon';
 import { AppText } from '../base/AppText';
 import { CATEGORY_ICONS } from '../base/CategoryChip';
+import { FractionBar } from '../base/FractionBar';
+import { IconHeaderCard } from '../layout/IconHeaderCard';
 import { Row } from '../layout/Row';
 
 function describeBalance(balance: readonly CategoryShare[]): string {
@@ -54,7 +54,7 @@ export function CategoryBalanceCard({
 }): ReactElement {
   const balance = computeCategoryBalance(players);
   return (
-    <DashboardCard
+    <IconHeaderCard
       icon="scale-balance"
       tint={tints.neutral}
       title={getText('insights.balance.title')}
@@ -63,7 +63,7 @@ export function CategoryBalanceCard({
       {balance.map((categoryShare) => (
         <CategoryShareRow key={categoryShare.category} {...categoryShare} />
       ))}
-    </DashboardCard>
+    </IconHeaderCard>
   );
 }
 

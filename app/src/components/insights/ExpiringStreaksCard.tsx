@@ -1,13 +1,13 @@
 import { listExpiringStreaks, type RatedPlayer } from '@varsity99/core';
 import type { ReactElement } from 'react';
 
-import { DashboardCard } from './DashboardCard';
 import { ExpandablePlayerList } from './ExpandablePlayerList';
 import { streakTint, tints } from '../../../theme';
 import { useRootNavigation } from '../../navigation/routes';
 import { useSeasonNow } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 import { AppButton } from '../base/AppButton';
+import { IconHeaderCard } from '../layout/IconHeaderCard';
 
 export function ExpiringStreaksCard({
   players,
@@ -19,7 +19,7 @@ export function ExpiringStreaksCard({
   const membershipIds = playersAtRisk.map((player) => player.membershipId);
   const count = playersAtRisk.length;
   return (
-    <DashboardCard
+    <IconHeaderCard
       icon={count > 0 ? 'fire' : 'check'}
       tint={count > 0 ? streakTint : tints.success}
       title={getText('insights.streaks.title')}
@@ -39,6 +39,6 @@ export function ExpiringStreaksCard({
           />
         </>
       )}
-    </DashboardCard>
+    </IconHeaderCard>
   );
 }

@@ -1,19 +1,19 @@
 import { LIMITS, sortByMostOverlooked, type RatedPlayer } from '@varsity99/core';
 import type { ReactElement } from 'react';
 
-import { DashboardCard } from './DashboardCard';
 import { ExpandablePlayerList } from './ExpandablePlayerList';
 import { formatLastIndividualAward } from './formatLastIndividualAward';
 import { useRootNavigation } from '../../navigation/routes';
 import { useSeasonNow } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 import { AppButton } from '../base/AppButton';
+import { IconHeaderCard } from '../layout/IconHeaderCard';
 
 export function OverlookedCard({ players }: { players: readonly RatedPlayer[] }): ReactElement {
   const navigation = useRootNavigation();
   const now = useSeasonNow();
   return (
-    <DashboardCard
+    <IconHeaderCard
       icon="account-clock-outline"
       title={getText('insights.overlooked.title')}
       subtitle={getText('insights.overlooked.subtitle', { count: LIMITS.maxIndividualBatchSize })}
@@ -30,6 +30,6 @@ export function OverlookedCard({ players }: { players: readonly RatedPlayer[] })
           />
         )}
       />
-    </DashboardCard>
+    </IconHeaderCard>
   );
 }

@@ -10,7 +10,7 @@ import { getText } from '../../translations';
 import { AppIcon } from '../base/AppIcon';
 import { AppText } from '../base/AppText';
 import { Touchable } from '../base/Touchable';
-import { ChipScroller } from '../forms/ChoiceChip';
+import { ChipScroller } from '../layout/ChipScroller';
 
 const SUGGESTION_COUNT = 3;
 

@@ -6,8 +6,9 @@ import { categoryTints, spacing } from '../../../theme';
 import type { LeaderboardId } from '../../stores/leaderboards/useLeaderboard';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
-import { ChipScroller, ChoiceChip } from '../forms/ChoiceChip';
+import { ChoiceChip } from '../forms/ChoiceChip';
 import { SegmentedControl } from '../forms/SegmentedControl';
+import { ChipScroller } from '../layout/ChipScroller';
 
 const SEGMENTS = ['daily', 'weekly', 'category', 'season'] as const;
 type Segment = (typeof SEGMENTS)[number];

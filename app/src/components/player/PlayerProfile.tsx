@@ -2,9 +2,11 @@ import { hasCompetitionFeatures, type RatedPlayer } from '@varsity99/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NextStepCard } from './NextStepCard';
 import { OvrCard } from './OvrCard';
 import { OvrTrendCard } from './OvrTrendCard';
 import { ProfileActions } from './ProfileActions';
+import { ShareableOvrCard } from './ShareableOvrCard';
 import { StreakCard } from './StreakCard';
 import { spacing } from '../../../theme';
 import { AwardHistoryItem } from '../../listitems/AwardHistoryItem';
@@ -17,8 +19,6 @@ import { AppText } from '../base/AppText';
 import { PostList } from '../feed/PostList';
 import { EmptyCard } from '../feedback/EmptyCard';
 import { QueryFallback } from '../feedback/QueryFallback';
-import { NextStepCard } from '../insights/NextStepCard';
-import { ShareableOvrCard } from '../insights/ShareableOvrCard';
 import { ScrollScreen } from '../layout/ScrollScreen';
 
 /** The cards above the history load separately. Anchoring a history row would scroll them away. */

@@ -14,7 +14,7 @@ import type { RosterMode } from '../../stores/roster/useRosterMode';
 import { useAction } from '../../stores/useAction';
 import { getText } from '../../translations';
 import { AwardSubmitButton } from '../awards/AwardSubmitButton';
-import { formatPreset } from '../awards/PresetChips';
+import { formatPreset } from '../awards/awardTexts';
 import { AppButton } from '../base/AppButton';
 import { AppText } from '../base/AppText';
 import { SelectionBar } from '../forms/SelectionBar';

@@ -2,14 +2,15 @@ import { isHeadCoachRole, type Preset } from '@varsity99/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ActionChip } from './ActionChip';
 import { categoryTints, colors, spacing } from '../../../theme';
 import { useRootNavigation } from '../../navigation/routes';
 import { useIsOffline } from '../../stores/deviceStore';
 import type { RosterMode } from '../../stores/roster/useRosterMode';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
-import { formatPreset, PresetChips } from '../awards/PresetChips';
+import { formatPreset } from '../awards/awardTexts';
+import { PresetChips } from '../awards/PresetChips';
+import { ActionChip } from '../base/ActionChip';
 import { AppButton } from '../base/AppButton';
 import { AppIcon } from '../base/AppIcon';
 import { AppText } from '../base/AppText';

@@ -1,12 +1,13 @@
 import { isHeadCoachRole, isStaffRole } from '@varsity99/core';
 import type { ReactElement } from 'react';
 
-import { ActionChip } from './ActionChip';
 import { useRootNavigation } from '../../navigation/routes';
 import type { RosterFilter } from '../../stores/roster/useRosterFilter';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
-import { ChipScroller, ChoiceChip } from '../forms/ChoiceChip';
+import { ActionChip } from '../base/ActionChip';
+import { ChoiceChip } from '../forms/ChoiceChip';
+import { ChipScroller } from '../layout/ChipScroller';
 import { Fill, Row } from '../layout/Row';
 
 /** The group filter, and the sort order for staff. */

@@ -17,8 +17,8 @@ import { getText } from '../../translations';
 import { AppText } from '../base/AppText';
 import { PendingClaimsBanner } from '../claims/PendingClaimsBanner';
 import { EmptyCard } from '../feedback/EmptyCard';
+import { NoMatchesCard } from '../feedback/NoMatchesCard';
 import { CardList } from '../layout/CardList';
-import { NoMatchesCard } from '../player/NoMatchesCard';
 
 /** Scroll anchoring would follow a row to its new index after a search or a change of OVR. */
 const NO_SCROLL_ANCHORING = { disabled: true };

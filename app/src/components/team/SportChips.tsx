@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { getText } from '../../translations';
-import { ChipScroller, ChoiceChip } from '../forms/ChoiceChip';
+import { ChoiceChip } from '../forms/ChoiceChip';
+import { ChipScroller } from '../layout/ChipScroller';
 
 const SPORT_KEYS = [
   'football',

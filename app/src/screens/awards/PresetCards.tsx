@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { categoryTints, colors, spacing } from '../../../theme';
+import { formatVisibility } from '../../components/awards/awardTexts';
 import { PresetPoints } from '../../components/awards/PresetPoints';
-import { formatVisibility } from '../../components/awards/VisibilityCaption';
 import { AppIcon } from '../../components/base/AppIcon';
 import { AppText } from '../../components/base/AppText';
 import { CATEGORY_ICONS } from '../../components/base/CategoryChip';

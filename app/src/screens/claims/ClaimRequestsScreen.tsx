@@ -9,7 +9,6 @@ import {
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ConfirmMatchesDialog, PickPlayerDialog, type ClaimMatch } from './ClaimDialogs';
 import { spacing } from '../../../theme';
 import { AppButton } from '../../components/base/AppButton';
 import { AppText } from '../../components/base/AppText';
@@ -20,6 +19,7 @@ import { CardList } from '../../components/layout/CardList';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { ClaimRequestItem, type ClaimCommand } from '../../listitems/ClaimRequestItem';
+import { ConfirmMatchesDialog, LinkClaimDialog, type ClaimMatch } from '../../modals/ClaimDialogs';
 import { ConfirmDialog } from '../../modals/ConfirmDialog';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePendingClaimRequests } from '../../stores/claims/useClaimRequests';
@@ -171,7 +171,7 @@ export function ClaimRequestsScreen({ navigation }: ScreenProps<'ClaimRequests'>
         />
       )}
       {dialog?.type === 'pick' && (
-        <PickPlayerDialog
+        <LinkClaimDialog
           request={dialog.request}
           players={unclaimedPlayers}
           onLink={linkMatches}

@@ -5,11 +5,11 @@ import { useForm } from 'react-hook-form';
 
 import { MemberAvatar } from '../../components/base/MemberAvatar';
 import { EmptyCard } from '../../components/feedback/EmptyCard';
+import { EditFormScreen } from '../../components/forms/EditFormScreen';
 import { PlayerDetailFields } from '../../components/forms/PlayerDetailFields';
 import { Card } from '../../components/layout/Card';
 import { ListRow } from '../../components/layout/ListRow';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { EditFormScreen } from '../../components/settings/EditFormScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { useCallable } from '../../stores/useCallable';

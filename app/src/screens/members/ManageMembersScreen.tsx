@@ -2,12 +2,6 @@ import { isStaffRole, listMembers, searchPlayers, type Member } from '@varsity99
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  RemoveMemberDialog,
-  RestoreMemberDialog,
-  RevokeGiverDialog,
-  StaffRoleDialog,
-} from './MemberDialogs';
 import { colors, spacing } from '../../../theme';
 import { SquareIconButton } from '../../components/base/SquareIconButton';
 import { EmptyCard } from '../../components/feedback/EmptyCard';
@@ -17,6 +11,12 @@ import { CardList } from '../../components/layout/CardList';
 import { KeyboardSafeView } from '../../components/layout/KeyboardSafeView';
 import { Fill, Row } from '../../components/layout/Row';
 import { ManagedMemberItem, type MemberAction } from '../../listitems/ManagedMemberItem';
+import {
+  RemoveMemberDialog,
+  RestoreMemberDialog,
+  RevokeGiverDialog,
+  StaffRoleDialog,
+} from '../../modals/MemberDialogs';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';

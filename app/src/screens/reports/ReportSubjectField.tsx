@@ -1,57 +1,10 @@
-import { findMember, searchPlayers, type Member } from '@varsity99/core';
+import { findMember, type Member } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 
-import { AppButton } from '../../components/base/AppButton';
-import { IconCircle } from '../../components/base/IconCircle';
-import { MemberAvatar } from '../../components/base/MemberAvatar';
-import { SearchField } from '../../components/forms/SearchField';
 import { SelectField } from '../../components/forms/SelectField';
-import { ListRow } from '../../components/layout/ListRow';
-import { NoMatchesCard } from '../../components/player/NoMatchesCard';
-import { AppDialog } from '../../modals/AppDialog';
+import { ReportSubjectDialog } from '../../modals/ReportSubjectDialog';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
-import { formatPlayerDetails } from '../../translations/formats';
-
-interface SubjectDialogProps {
-  players: readonly Member[];
-  onSelect: (membershipId: string | null) => void;
-  onClose: () => void;
-}
-
-function SubjectDialog({ players, onSelect, onClose }: SubjectDialogProps): ReactElement {
-  const [searchText, setSearchText] = useState('');
-  const matches = searchPlayers(players, searchText);
-  return (
-    <AppDialog
-      title={getText('reports.subject')}
-      onDismiss={onClose}
-      actions={<AppButton variant="secondary" label={getText('common.cancel')} onPress={onClose} />}
-    >
-      <ListRow
-        title={getText('reports.wholeTeam')}
-        subtitle={getText('common.playerCount', { count: players.length })}
-        leading={<IconCircle icon="account-group" />}
-        onPress={() => onSelect(null)}
-      />
-      <SearchField
-        label={getText('common.searchPlayers')}
-        value={searchText}
-        onChange={setSearchText}
-      />
-      {searchText !== '' && matches.length === 0 && <NoMatchesCard />}
-      {matches.map((player) => (
-        <ListRow
-          key={player.membershipId}
-          title={player.displayName}
-          subtitle={formatPlayerDetails(player)}
-          leading={<MemberAvatar member={player} />}
-          onPress={() => onSelect(player.membershipId)}
-        />
-      ))}
-    </AppDialog>
-  );
-}
 
 interface ReportSubjectFieldProps {
   players: readonly Member[];
@@ -85,7 +38,7 @@ export function ReportSubjectField({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <SubjectDialog
+        <ReportSubjectDialog
           players={players}
           onSelect={selectSubject}
           onClose={() => setIsOpen(false)}

@@ -1,7 +1,6 @@
 import { listReportPlayers, listSeasonPlayers } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 
-import { ExportProgressDialog } from './ExportProgressDialog';
 import { ReportSubjectField } from './ReportSubjectField';
 import { tints, type Tint } from '../../../theme';
 import { AppButton } from '../../components/base/AppButton';
@@ -10,10 +9,11 @@ import { AppText } from '../../components/base/AppText';
 import { Notice } from '../../components/feedback/Notice';
 import { ChoiceChip } from '../../components/forms/ChoiceChip';
 import { FieldFrame } from '../../components/forms/FieldFrame';
-import { DashboardCard } from '../../components/insights/DashboardCard';
 import { Card } from '../../components/layout/Card';
+import { IconHeaderCard } from '../../components/layout/IconHeaderCard';
 import { Row } from '../../components/layout/Row';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { ExportProgressDialog } from '../../modals/ExportProgressDialog';
 import type { ScreenProps } from '../../navigation/routes';
 import { useIsOffline, useNow } from '../../stores/deviceStore';
 import { REPORT_TYPES, type ReportType } from '../../stores/reports/createReport';
@@ -69,7 +69,7 @@ export function ReportsScreen({ route }: ScreenProps<'Reports'>): ReactElement {
         />
       )}
       {REPORT_TYPES.map((reportType) => (
-        <DashboardCard
+        <IconHeaderCard
           key={reportType}
           {...ICON_BY_REPORT_TYPE[reportType]}
           title={getText(`reports.${reportType}.title`)}
@@ -85,7 +85,7 @@ export function ReportsScreen({ route }: ScreenProps<'Reports'>): ReactElement {
             isDisabled={isOffline || !hasPlayers || reportExport.isPending}
             onPress={() => reportExport.run(reportType)}
           />
-        </DashboardCard>
+        </IconHeaderCard>
       ))}
       {reportExport.status && (
         <ExportProgressDialog {...reportExport.status} onCancel={reportExport.cancel} />

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { colors } from '../../../theme';
 import { AppText } from '../../components/base/AppText';
+import { FractionBar } from '../../components/base/FractionBar';
 import { Notice } from '../../components/feedback/Notice';
-import { FractionBar } from '../../components/insights/FractionBar';
 import { Card } from '../../components/layout/Card';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../../theme';
 import { AppText } from '../../components/base/AppText';
 import { FieldFrame } from '../../components/forms/FieldFrame';
+import { RadioRow } from '../../components/forms/RadioRow';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { Card } from '../../components/layout/Card';
 import { RowCard } from '../../components/layout/RowCard';
-import { OptionRow } from '../../components/settings/OptionRow';
 import { getText } from '../../translations';
 
 const RATING_SCALES = [10, 25, 50, DEFAULT_RATING_SCALE, 200];
@@ -41,7 +41,7 @@ export function RatingScaleCard({
     const isDefault = ratingScale === DEFAULT_RATING_SCALE;
     return (
       <RowCard key={ratingScale} style={ratingScale === value && styles.selectedChoice}>
-        <OptionRow
+        <RadioRow
           title={getText(isDefault ? 'scoringSettings.defaultScale' : 'scoringSettings.scale', {
             ratingScale,
           })}

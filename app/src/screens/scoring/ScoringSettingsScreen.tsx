@@ -1,12 +1,12 @@
 import type { ScoringSettings } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 
-import { BadgePreviewDialog } from './BadgePreviewDialog';
 import { NoSchoolDatesCard } from './NoSchoolDatesCard';
 import { RatingScaleCard } from './RatingScaleCard';
 import { AppButton } from '../../components/base/AppButton';
 import { Notice } from '../../components/feedback/Notice';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { BadgePreviewDialog } from '../../modals/BadgePreviewDialog';
 import { DiscardGuard } from '../../modals/DiscardGuard';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { useShowToast } from '../../stores/toastStore';

@@ -13,7 +13,7 @@ import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Card } from '../../components/layout/Card';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { TeamItem } from '../../listitems/TeamItem';
+import { TeamBannerItem } from '../../listitems/TeamBannerItem';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStartDeletion, useVerifyPassword } from '../../stores/session/useDeletion';
 import { useSession } from '../../stores/session/useSession';
@@ -100,7 +100,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         <QueryFallback result={memberships} />
       )}
       {headMemberships?.map(({ teamId }) => (
-        <TeamItem
+        <TeamBannerItem
           key={teamId}
           teamId={teamId}
           onPressOpenTeam={() => navigation.navigate('TeamSettings')}

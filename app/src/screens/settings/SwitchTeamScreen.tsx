@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AppButton } from '../../components/base/AppButton';
 import { EmptyCard } from '../../components/feedback/EmptyCard';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { TeamItem } from '../../listitems/TeamItem';
+import { TeamBannerItem } from '../../listitems/TeamBannerItem';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSession } from '../../stores/session/useSession';
 import { getText } from '../../translations';
@@ -20,7 +20,7 @@ export function SwitchTeamScreen({ navigation }: ScreenProps<'SwitchTeam'>): Rea
         />
       )}
       {teamIds.map((teamId) => (
-        <TeamItem key={teamId} teamId={teamId} onPressOpenTeam={navigation.popToTop} />
+        <TeamBannerItem key={teamId} teamId={teamId} onPressOpenTeam={navigation.popToTop} />
       ))}
       <AppButton
         variant="secondary"

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { tints } from '../../../theme';
 import { Card } from '../../components/layout/Card';
-import { MenuRow } from '../../components/settings/MenuRow';
+import { MenuRow } from '../../components/layout/MenuRow';
 import { useRootNavigation } from '../../navigation/routes';
 import { usePostReportAlertText } from '../../stores/feed/usePostReportGroups';
 import { useCurrentTeam } from '../../stores/team/currentTeam';

@@ -12,10 +12,10 @@ import * as v from 'valibot';
 
 import { ColorField } from './ColorField';
 import { LogoCard } from './LogoCard';
+import { EditFormScreen } from '../../components/forms/EditFormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Card } from '../../components/layout/Card';
-import { EditFormScreen } from '../../components/settings/EditFormScreen';
-import { TeamBanner } from '../../components/settings/TeamBanner';
+import { TeamBanner } from '../../components/team/TeamBanner';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { useSaveBranding } from '../../stores/team/useSaveBranding';
 import { getText } from '../../translations';

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 
 import { tints } from '../../../theme';
 import { Card } from '../../components/layout/Card';
+import { MenuRow } from '../../components/layout/MenuRow';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { MenuRow } from '../../components/settings/MenuRow';
-import { TeamBanner } from '../../components/settings/TeamBanner';
+import { TeamBanner } from '../../components/team/TeamBanner';
 import { DeleteTeamDialog } from '../../modals/DeleteTeamDialog';
 import { TierDialog } from '../../modals/TierDialog';
 import { formatTimeZone, TimeZoneDialog } from '../../modals/TimeZoneDialog';

@@ -28,7 +28,7 @@ import { Row } from '../../components/layout/Row';
 import { RowCard } from '../../components/layout/RowCard';
 import { OvrCard } from '../../components/player/OvrCard';
 import { OvrValue } from '../../components/player/OvrValue';
-import { TeamBanner } from '../../components/settings/TeamBanner';
+import { TeamBanner } from '../../components/team/TeamBanner';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 

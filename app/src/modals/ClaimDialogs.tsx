@@ -1,17 +1,17 @@
 import { searchPlayers, type ClaimRequest, type Member } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 
-import { colors } from '../../../theme';
-import { AppIcon } from '../../components/base/AppIcon';
-import { MemberAvatar } from '../../components/base/MemberAvatar';
-import { SearchField } from '../../components/forms/SearchField';
-import { ListRow } from '../../components/layout/ListRow';
-import { RowCard } from '../../components/layout/RowCard';
-import { NoMatchesCard } from '../../components/player/NoMatchesCard';
-import { OptionRow } from '../../components/settings/OptionRow';
-import { ConfirmDialog } from '../../modals/ConfirmDialog';
-import { getText } from '../../translations';
-import { formatPlayerDetails } from '../../translations/formats';
+import { ConfirmDialog } from './ConfirmDialog';
+import { colors } from '../../theme';
+import { AppIcon } from '../components/base/AppIcon';
+import { MemberAvatar } from '../components/base/MemberAvatar';
+import { NoMatchesCard } from '../components/feedback/NoMatchesCard';
+import { RadioRow } from '../components/forms/RadioRow';
+import { SearchField } from '../components/forms/SearchField';
+import { ListRow } from '../components/layout/ListRow';
+import { RowCard } from '../components/layout/RowCard';
+import { getText } from '../translations';
+import { formatPlayerDetails } from '../translations/formats';
 
 export interface ClaimMatch {
   request: ClaimRequest;
@@ -23,7 +23,7 @@ interface LinkDialogProps {
   onCancel: () => void;
 }
 
-export function PickPlayerDialog({
+export function LinkClaimDialog({
   request,
   players,
   onLink,
@@ -49,7 +49,7 @@ export function PickPlayerDialog({
       />
       {visiblePlayers.length === 0 && <NoMatchesCard />}
       {visiblePlayers.map((player) => (
-        <OptionRow
+        <RadioRow
           key={player.membershipId}
           title={player.displayName}
           subtitle={formatPlayerDetails(player)}

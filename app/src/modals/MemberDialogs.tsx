@@ -1,12 +1,12 @@
 import { isStaffRole, STAFF_ROLES, type Member, type StaffRole } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 
-import { CheckboxRow } from '../../components/forms/CheckboxRow';
-import { OptionRow } from '../../components/settings/OptionRow';
-import { RequestDialog } from '../../modals/RequestDialog';
-import { useCurrentTeam } from '../../stores/team/currentTeam';
-import { useCallable } from '../../stores/useCallable';
-import { getText } from '../../translations';
+import { RequestDialog } from './RequestDialog';
+import { CheckboxRow } from '../components/forms/CheckboxRow';
+import { RadioRow } from '../components/forms/RadioRow';
+import { useCurrentTeam } from '../stores/team/currentTeam';
+import { useCallable } from '../stores/useCallable';
+import { getText } from '../translations';
 
 interface MemberDialogProps {
   member: Member;
@@ -90,7 +90,7 @@ export function StaffRoleDialog({ member, onClose }: MemberDialogProps): ReactEl
       onClose={onClose}
     >
       {STAFF_ROLES.map((staffRole) => (
-        <OptionRow
+        <RadioRow
           key={staffRole}
           title={getText(`roles.${staffRole}`)}
           subtitle={getText(`members.roleHelpers.${staffRole}`)}

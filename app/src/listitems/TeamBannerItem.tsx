@@ -2,19 +2,19 @@ import type { ReactElement } from 'react';
 
 import { Touchable } from '../components/base/Touchable';
 import { QueryFallback } from '../components/feedback/QueryFallback';
-import { TeamBanner } from '../components/settings/TeamBanner';
+import { TeamBanner } from '../components/team/TeamBanner';
 import { useSession } from '../stores/session/useSession';
 import { useTeamData } from '../stores/team/useTeamLoader';
 import { getText } from '../translations';
 
-interface TeamItemProps {
+interface TeamBannerItemProps {
   teamId: string;
   /** Called in place of switching when `teamId` is already open. */
   onPressOpenTeam: () => void;
 }
 
 /** One of the user's teams. It can be opened once its data has loaded, so a switch works offline. */
-export function TeamItem({ teamId, onPressOpenTeam }: TeamItemProps): ReactElement {
+export function TeamBannerItem({ teamId, onPressOpenTeam }: TeamBannerItemProps): ReactElement {
   const result = useTeamData(teamId);
   const isOpen = useSession((session) => session.teamId === teamId);
   const openTeam = useSession((session) => session.openTeam);

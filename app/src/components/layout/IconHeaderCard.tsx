@@ -7,7 +7,7 @@ import { IconCircle } from '../base/IconCircle';
 import { Card } from '../layout/Card';
 import { Fill, Row } from '../layout/Row';
 
-interface DashboardCardProps {
+interface IconHeaderCardProps {
   icon: IconName;
   tint?: Tint;
   title: string;
@@ -15,13 +15,13 @@ interface DashboardCardProps {
   children?: ReactNode;
 }
 
-export function DashboardCard({
+export function IconHeaderCard({
   icon,
   tint,
   title,
   subtitle,
   children,
-}: DashboardCardProps): ReactElement {
+}: IconHeaderCardProps): ReactElement {
   return (
     <Card>
       <Row gap={spacing.md}>

@@ -5,7 +5,7 @@ import { AppIcon } from '../base/AppIcon';
 import { Touchable } from '../base/Touchable';
 import { ListRow } from '../layout/ListRow';
 
-interface OptionRowProps {
+interface RadioRowProps {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
@@ -14,7 +14,7 @@ interface OptionRowProps {
 }
 
 /** One radio button of a vertical list. */
-export function OptionRow({ isSelected, onSelect, ...content }: OptionRowProps): ReactElement {
+export function RadioRow({ isSelected, onSelect, ...content }: RadioRowProps): ReactElement {
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={() => onSelect()}>
       <ListRow

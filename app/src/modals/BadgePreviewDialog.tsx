@@ -1,15 +1,15 @@
 import { previewNewBadges, type ScoringSettings, type Season } from '@varsity99/core';
 import type { ReactElement } from 'react';
 
-import { BadgeEmblem } from '../../components/badges/BadgeEmblem';
-import { MemberAvatar } from '../../components/base/MemberAvatar';
-import { Notice } from '../../components/feedback/Notice';
-import { QueryFallback } from '../../components/feedback/QueryFallback';
-import { ListRow } from '../../components/layout/ListRow';
-import { Row } from '../../components/layout/Row';
-import { ConfirmDialog } from '../../modals/ConfirmDialog';
-import { useScoredPlayers } from '../../stores/team/useScoredPlayers';
-import { getText } from '../../translations';
+import { ConfirmDialog } from './ConfirmDialog';
+import { BadgeEmblem } from '../components/badges/BadgeEmblem';
+import { MemberAvatar } from '../components/base/MemberAvatar';
+import { Notice } from '../components/feedback/Notice';
+import { QueryFallback } from '../components/feedback/QueryFallback';
+import { ListRow } from '../components/layout/ListRow';
+import { Row } from '../components/layout/Row';
+import { useScoredPlayers } from '../stores/team/useScoredPlayers';
+import { getText } from '../translations';
 
 interface BadgePreviewDialogProps {
   season: Season;

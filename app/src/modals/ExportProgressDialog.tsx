@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { colors } from '../../../theme';
-import { AppButton } from '../../components/base/AppButton';
-import { AppText } from '../../components/base/AppText';
-import { FractionBar } from '../../components/insights/FractionBar';
-import { Fill, Row } from '../../components/layout/Row';
-import { AppDialog } from '../../modals/AppDialog';
-import type { ExportStatus } from '../../stores/reports/useReportExport';
-import { getText } from '../../translations';
-import { formatCount, formatPercent } from '../../translations/numberFormats';
+import { AppDialog } from './AppDialog';
+import { colors } from '../../theme';
+import { AppButton } from '../components/base/AppButton';
+import { AppText } from '../components/base/AppText';
+import { FractionBar } from '../components/base/FractionBar';
+import { Fill, Row } from '../components/layout/Row';
+import type { ExportStatus } from '../stores/reports/useReportExport';
+import { getText } from '../translations';
+import { formatCount, formatPercent } from '../translations/numberFormats';
 
 function describeProgress(progress: ExportStatus['progress']): { fraction: number; text: string } {
   if (progress === null) return { fraction: 0, text: getText('reports.progress.starting') };
