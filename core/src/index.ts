@@ -1,3 +1,4 @@
+export * from './arrays';
 export * from './awarding/awardLimit';
 export * from './awarding/groups';
 export * from './awarding/presets';

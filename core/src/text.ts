@@ -1,3 +1,15 @@
+/** Control characters, zero-width spaces and text-direction overrides. */
+const INVISIBLE_CHARACTERS = /[\p{Cc}\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/gu;
+
+export function cleanSingleLine(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/\s/g, ' ')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/ +/g, ' ')
+    .trim();
+}
+
 /** Latin letters that Unicode normalization does not reduce to ASCII. */
 const ASCII_BY_LETTER: Record<string, string> = {
   ß: 'ss',

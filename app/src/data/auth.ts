@@ -1,6 +1,8 @@
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
   signOut,
@@ -8,7 +10,7 @@ import {
   type Unsubscribe,
 } from 'firebase/auth';
 
-import { getErrorCode } from './errors';
+import { getErrorCode, RequestError } from './errors';
 import { enforceTimeout } from './requests';
 
 export interface Account {
@@ -46,4 +48,11 @@ export async function requestPasswordReset(auth: Auth, email: string): Promise<v
 
 export function signOutAccount(auth: Auth): Promise<void> {
   return enforceTimeout(signOut(auth));
+}
+
+/** Rejects unless `password` is the signed-in user's. */
+export async function verifyPassword({ currentUser }: Auth, password: string): Promise<void> {
+  if (!currentUser?.email) throw new RequestError('signedOut');
+  const credential = EmailAuthProvider.credential(currentUser.email, password);
+  await enforceTimeout(reauthenticateWithCredential(currentUser, credential));
 }

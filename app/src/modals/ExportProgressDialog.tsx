@@ -9,7 +9,7 @@ import { FractionBar } from '../components/base/FractionBar';
 import { Fill, Row } from '../components/layout/Row';
 import type { ExportStatus } from '../stores/reports/useReportExport';
 import { getText } from '../translations';
-import { formatCount, formatPercent } from '../translations/numberFormats';
+import { formatCount, formatPercent } from '../translations/formats';
 
 function describeProgress(progress: ExportStatus['progress']): { fraction: number; text: string } {
   if (progress === null) return { fraction: 0, text: getText('reports.progress.starting') };

@@ -1,4 +1,4 @@
-import { getTimeZoneCity, searchTimeZones, TIME_ZONES, US_TIME_ZONES } from '@varsity99/core';
+import { searchTimeZones, TIME_ZONES, US_TIME_ZONES } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,13 +10,9 @@ import { getDeviceTimeZone } from '../services/deviceTimeZone';
 import { useCurrentTeam } from '../stores/team/currentTeam';
 import { useCallable } from '../stores/useCallable';
 import { getText } from '../translations';
+import { formatTimeZone } from '../translations/formats';
 
 const MAX_MATCH_COUNT = 60;
-
-export function formatTimeZone(timeZone: string): string {
-  const usTimeZone = US_TIME_ZONES.find((candidate) => candidate === timeZone);
-  return usTimeZone ? getText(`timeZonePicker.names.${usTimeZone}`) : getTimeZoneCity(timeZone);
-}
 
 export function TimeZoneDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { team } = useCurrentTeam();

@@ -4,7 +4,7 @@ import { RootNavigator } from './RootNavigator';
 import { StartupScreen } from '../screens/onboarding/StartupScreen';
 import { DeletionScreen } from '../screens/settings/DeletionScreen';
 import { usePendingDeletion } from '../stores/session/useDeletion';
-import { useSession } from '../stores/session/useSession';
+import { useSession, useUserId } from '../stores/session/useSession';
 import { useTeamSelection } from '../stores/session/useTeamSelection';
 import { CurrentTeamContext } from '../stores/team/currentTeam';
 import { useTeamLoader } from '../stores/team/useTeamLoader';
@@ -38,7 +38,7 @@ function AccountGate({ userId }: { userId: string }): ReactElement {
 /** Mounts a new navigator for each account and team, once their data has loaded. */
 export function SessionGate(): ReactElement {
   const isRestoring = useSession((session) => session.isRestoring);
-  const userId = useSession((session) => session.account?.userId);
+  const userId = useUserId();
   if (isRestoring) return <StartupScreen />;
   return userId ? <AccountGate key={userId} userId={userId} /> : <RootNavigator />;
 }

@@ -10,8 +10,6 @@ import {
   type PublicNote,
 } from '@varsity99/core';
 
-import { categoryTints, goldCardColors } from '../../theme';
-import { getText } from '../translations';
 import {
   renderBadge,
   renderBadgePanel,
@@ -21,8 +19,14 @@ import {
 } from './handoutParts';
 import { getGiverName } from './reportTexts';
 import { renderTrendChart } from './trendChart';
-import { formatInitials, formatPlayerDetails, formatShortDate } from '../translations/formats';
-import { formatCount } from '../translations/numberFormats';
+import { categoryTints, goldCardColors } from '../../theme';
+import { getText } from '../translations';
+import {
+  formatCount,
+  formatInitials,
+  formatPlayerDetails,
+  formatShortDate,
+} from '../translations/formats';
 
 /** A longer note is set in smaller type. */
 const MAX_SHORT_NOTE_LENGTH = 110;

@@ -8,7 +8,6 @@ import {
   type Html,
 } from '@varsity99/core';
 
-import { getText } from '../translations';
 import {
   renderBadge,
   renderBadgePanel,
@@ -16,8 +15,13 @@ import {
   renderMetric,
   renderPage,
 } from './handoutParts';
-import { formatLongDate } from '../translations/formats';
-import { formatCount, formatPercent, formatPointCount } from '../translations/numberFormats';
+import { getText } from '../translations';
+import {
+  formatCount,
+  formatLongDate,
+  formatPercent,
+  formatPointCount,
+} from '../translations/formats';
 
 function renderTitle({ season, now }: Handout): Html {
   return renderHtml`

@@ -1,10 +1,12 @@
-import type { PlayerDetails } from '@varsity99/core';
+import { getTimeZoneCity, US_TIME_ZONES, type PlayerDetails } from '@varsity99/core';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import { getText } from '.';
+
+const countFormat = new Intl.NumberFormat('en');
 
 /** An instant in epoch milliseconds, or a 'YYYY-MM-DD' date. */
 type DateValue = number | string;
@@ -52,4 +54,24 @@ export function formatInitials(name: string): string {
   const initials = name.split(' ').flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
   const outerInitials = initials.length > 1 ? [initials[0], initials.at(-1)] : initials;
   return outerInitials.join('').toUpperCase();
+}
+
+/** Formats as "20,000". */
+export function formatCount(count: number): string {
+  return countFormat.format(count);
+}
+
+/** Formats as "1,250 points". */
+export function formatPointCount(count: number): string {
+  return getText('insights.pointCount', { count, formattedCount: formatCount(count) });
+}
+
+/** Formats a `fraction` of 0.25 as "25%". */
+export function formatPercent(fraction: number): `${number}%` {
+  return `${Math.round(fraction * 100)}%`;
+}
+
+export function formatTimeZone(timeZone: string): string {
+  const usTimeZone = US_TIME_ZONES.find((candidate) => candidate === timeZone);
+  return usTimeZone ? getText(`timeZonePicker.names.${usTimeZone}`) : getTimeZoneCity(timeZone);
 }

@@ -2,29 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import * as v from 'valibot';
 
-import { dropStaleGroupMembers, groupFormSchema, listMembershipIds } from './groups';
-import { orderByOvr } from './rosterOrder';
-
-function createPlayer(name, stats) {
-  return { membershipId: name, displayName: name, stats };
-}
-
-describe('orderByOvr', () => {
-  const players = [
-    createPlayer('c', { ovr: 4 }),
-    createPlayer('b', { ovr: 9 }),
-    createPlayer('a', { ovr: 4 }),
-  ];
-
-  test('breaks ties by name', () => {
-    expect(listMembershipIds(orderByOvr(players, players))).toEqual(['b', 'a', 'c']);
-  });
-
-  test('prefers the OVR of the snapshot', () => {
-    const snapshot = [createPlayer('b', { ovr: 1 })];
-    expect(listMembershipIds(orderByOvr(players, snapshot))).toEqual(['a', 'c', 'b']);
-  });
-});
+import { dropStaleGroupMembers, groupFormSchema } from './groups';
 
 test('dropStaleGroupMembers drops deleted members and keeps removed ones', () => {
   const team = { membersById: { a: { status: 'active' }, b: { status: 'removed' } } };

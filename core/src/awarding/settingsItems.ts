@@ -1,4 +1,4 @@
-import { cleanSingleLine } from '../schemas/fields';
+import { cleanSingleLine } from '../text';
 
 /** A preset or a group. */
 export interface SettingsItem {

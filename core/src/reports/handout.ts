@@ -6,10 +6,9 @@ import {
 } from './tables';
 import { CATEGORIES, type Award, type Category } from '../records/award';
 import type { OvrSnapshot, PlayerSeasonStats, RatingStats } from '../records/stats';
-import { cleanSingleLine } from '../schemas/fields';
-import { isIndividualAward, attachStats } from '../scoring/playerStats';
+import { attachStats, isIndividualAward } from '../scoring/playerStats';
 import type { RatedPlayer } from '../teams/members';
-import { normalizeName } from '../text';
+import { cleanSingleLine, normalizeName } from '../text';
 
 const MAX_NOTE_COUNT = 4;
 const MAX_LEADER_COUNT = 5;

@@ -1,13 +1,13 @@
 import Papa from 'papaparse';
 
-import { LIMITS } from '../limits';
 import { readListRows, type ListOptions } from './listRows';
 import { detectLastNameFirst, parseDisplayName } from './nameCells';
 import { parseGradYear, parseJerseyNumber } from './numberCells';
 import { createRejectedRoster, ROSTER_ERROR_SCOPES, type ParsedRoster } from './parsedRoster';
 import type { PlayerRow, SourceRow } from './rows';
 import { findHeaderError, isHeaderRow, readTableRows } from './tableRows';
-import { cleanSingleLine } from '../schemas/fields';
+import { LIMITS } from '../limits';
+import { cleanSingleLine } from '../text';
 
 export type RosterCell = string | number | boolean | Date | null;
 type CellRows = readonly (readonly RosterCell[])[];

@@ -7,18 +7,7 @@ import * as v from 'valibot';
 import { LIMITS } from '../limits';
 import { CATEGORIES } from '../records/award';
 import { JOIN_CODE_LENGTH, normalizeJoinCode } from '../teams/joinCodes';
-
-/** Control characters, zero-width spaces and text-direction overrides. */
-const INVISIBLE_CHARACTERS = /[\p{Cc}\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/gu;
-
-export function cleanSingleLine(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/\s/g, ' ')
-    .replace(INVISIBLE_CHARACTERS, '')
-    .replace(/ +/g, ' ')
-    .trim();
-}
+import { cleanSingleLine } from '../text';
 
 function isCalendarDate(text: string): boolean {
   const instant = Date.parse(text);

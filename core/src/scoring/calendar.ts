@@ -35,8 +35,12 @@ export function getWeekStartDate(date: string): string {
   return shiftDate(date, -getWeekdayIndex(date));
 }
 
+export function isWeekday(date: string): boolean {
+  return getWeekdayIndex(date) < SCHOOL_DAYS_PER_WEEK;
+}
+
 export function isSchoolDay(date: string, noSchoolDates: ReadonlySet<string>): boolean {
-  return getWeekdayIndex(date) < SCHOOL_DAYS_PER_WEEK && !noSchoolDates.has(date);
+  return isWeekday(date) && !noSchoolDates.has(date);
 }
 
 export function getNextSchoolDay(date: string, noSchoolDates: ReadonlySet<string>): string {

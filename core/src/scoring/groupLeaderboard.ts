@@ -1,9 +1,8 @@
 import { rankPlayers } from './leaderboards';
 import { getWeekPoints } from './periods';
-import { filterPlayersByIds, listMembershipIds } from '../awarding/groups';
 import type { PlayerGroup } from '../records/settings';
 import type { LeaderboardScore, PlayerStats } from '../records/stats';
-import type { RatedPlayer } from '../teams/members';
+import { filterPlayersByIds, listMembershipIds, type RatedPlayer } from '../teams/members';
 
 export interface GroupLeaderboardRow {
   /** Its `membershipIds` include only players on the roster. */

@@ -1,10 +1,6 @@
-import { getNextSchoolDay, isSchoolDay, listDates, type DateInterval } from '../scoring/calendar';
+import { getNextSchoolDay, isWeekday, listDates, type DateInterval } from '../scoring/calendar';
 
 const NO_DATES: ReadonlySet<string> = new Set();
-
-export function isWeekday(date: string): boolean {
-  return isSchoolDay(date, NO_DATES);
-}
 
 /** Adds the weekdays of `interval`. The result is distinct and ascending. */
 export function addNoSchoolDates(

@@ -1,10 +1,11 @@
 import {
   countOpenSlots,
   findMemberByUserId,
+  listActivePlayers,
+  listMembershipIds,
   listSeasonPlayers,
   listUnclaimedPlayers,
   searchPlayers,
-  listActivePlayers,
 } from './members';
 
 function createEntry(displayName, overrides = {}) {
@@ -21,12 +22,8 @@ const team = {
   membershipIdByUserId: { headUser: 'head', lukasUser: 'lukas', removedUser: 'removed' },
 };
 
-function listIds(members) {
-  return members.map((member) => member.membershipId);
-}
-
 function searchIds(searchText) {
-  return listIds(searchPlayers(listActivePlayers(team), searchText));
+  return listMembershipIds(searchPlayers(listActivePlayers(team), searchText));
 }
 
 test('case 19: search ignores accents and the kind of apostrophe', () => {
@@ -50,13 +47,13 @@ test('findMemberByUserId finds a removed member, and no unknown user', () => {
 });
 
 test('an unclaimed player is one without an account', () => {
-  expect(listIds(listUnclaimedPlayers(team))).toEqual(['connor']);
+  expect(listMembershipIds(listUnclaimedPlayers(team))).toEqual(['connor']);
 });
 
 test('a closed season keeps a player who was removed later, but not a deleted one', () => {
   const season = { rosterMembershipIds: ['lukas', 'removed', 'deleted'] };
 
-  expect(listIds(listSeasonPlayers(team, season))).toEqual(['removed', 'lukas']);
+  expect(listMembershipIds(listSeasonPlayers(team, season))).toEqual(['removed', 'lukas']);
 });
 
 test('the head coach takes a staff slot, and a removed player takes no slot', () => {

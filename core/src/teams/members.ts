@@ -1,8 +1,8 @@
+import { isStaffRole } from './permissions';
 import { LIMITS } from '../limits';
 import type { StatsWithBadges } from '../records/stats';
 import type { Member, PlayerDetails, Role, Season, TeamRecord } from '../records/team';
-import { compareByName, normalizeName } from '../text';
-import { isStaffRole } from './permissions';
+import { compareByName, normalizeName, type NamedMember } from '../text';
 
 export type TeamMembers = Pick<TeamRecord, 'membersById' | 'membershipIdByUserId'>;
 
@@ -69,4 +69,17 @@ export function searchPlayers<T extends PlayerDetails>(
     const name = normalizeName(player.displayName);
     return searchWords.every((word) => name.includes(word) || player.jerseyNumber === word);
   });
+}
+
+/** Keeps the `players` that `membershipIds` lists, in the order of `players`. */
+export function filterPlayersByIds<T extends NamedMember>(
+  players: readonly T[],
+  membershipIds: readonly string[],
+): T[] {
+  const includedIds = new Set(membershipIds);
+  return players.filter((player) => includedIds.has(player.membershipId));
+}
+
+export function listMembershipIds(players: readonly NamedMember[]): string[] {
+  return players.map((player) => player.membershipId);
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, pillRadius, spacing } from '../../../theme';
-import { formatPercent } from '../../translations/numberFormats';
+import { formatPercent } from '../../translations/formats';
 
 interface FractionBarProps {
   /** From 0 to 1. */

@@ -1,4 +1,4 @@
-import { listMembershipIds, searchPlayers, type Member } from '@varsity99/core';
+import { listMembershipIds, searchPlayers, toggleItem, type Member } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -46,13 +46,7 @@ export function PlayerChecklist({
             helperText={formatPlayerDetails(player)}
             leading={<MemberAvatar member={player} size={32} />}
             isChecked={selectedIds.includes(player.membershipId)}
-            onChange={(isChecked) =>
-              onChange(
-                isChecked
-                  ? [...selectedIds, player.membershipId]
-                  : selectedIds.filter((id) => id !== player.membershipId),
-              )
-            }
+            onChange={() => onChange(toggleItem(selectedIds, player.membershipId))}
           />
         ))}
       </View>

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { categoryTints, spacing, tints } from '../../../theme';
 import { getText } from '../../translations';
-import { formatPercent, formatPointCount } from '../../translations/numberFormats';
+import { formatPercent, formatPointCount } from '../../translations/formats';
 import { AppIcon } from '../base/AppIcon';
 import { AppText } from '../base/AppText';
 import { CATEGORY_ICONS } from '../base/CategoryChip';

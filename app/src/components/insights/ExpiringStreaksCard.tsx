@@ -1,4 +1,4 @@
-import { listExpiringStreaks, type RatedPlayer } from '@varsity99/core';
+import { listExpiringStreaks, listMembershipIds, type RatedPlayer } from '@varsity99/core';
 import type { ReactElement } from 'react';
 
 import { ExpandablePlayerList } from './ExpandablePlayerList';
@@ -16,7 +16,7 @@ export function ExpiringStreaksCard({
 }): ReactElement {
   const navigation = useRootNavigation();
   const playersAtRisk = listExpiringStreaks(players, useSeasonNow());
-  const membershipIds = playersAtRisk.map((player) => player.membershipId);
+  const membershipIds = listMembershipIds(playersAtRisk);
   const count = playersAtRisk.length;
   return (
     <IconHeaderCard

@@ -6,7 +6,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { colors, cornerRadius, getTranslucentColor, spacing } from '../../../theme';
 import { useCurrentTeam, useSeasonNow } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
-import { formatCount, formatPercent } from '../../translations/numberFormats';
+import { formatCount, formatPercent } from '../../translations/formats';
 import { AppText } from '../base/AppText';
 import { Card } from '../layout/Card';
 import { Fill, Row } from '../layout/Row';

@@ -13,7 +13,7 @@ import { useRootNavigation } from '../../navigation/routes';
 import { usePresets } from '../../stores/awards/usePresets';
 import { useCurrentTeam, useSeasonNow } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
-import { formatPointCount } from '../../translations/numberFormats';
+import { formatPointCount } from '../../translations/formats';
 import { AppButton } from '../base/AppButton';
 import { AppText } from '../base/AppText';
 import { CATEGORY_ICONS } from '../base/CategoryChip';

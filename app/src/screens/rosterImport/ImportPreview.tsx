@@ -1,4 +1,4 @@
-import { countOpenSlots } from '@varsity99/core';
+import { countOpenSlots, toggleItem } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -57,11 +57,7 @@ export function ImportPreview({ draft, onCancel, onImported }: ImportPreviewProp
           helperText={formatPlayerDetails(player)}
           leading={<MemberAvatar member={{ membershipId, ...player }} size={32} />}
           isChecked={selectedRows.includes(row)}
-          onChange={(isChecked) =>
-            setSelectedRows(
-              isChecked ? [...selectedRows, row] : selectedRows.filter((other) => other !== row),
-            )
-          }
+          onChange={() => setSelectedRows(toggleItem(selectedRows, row))}
         />
         {duplicate && (
           <TintedChip

@@ -13,6 +13,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { RosterSource } from '../../services/rosterFile';
 import { getText } from '../../translations';
+import { formatCount } from '../../translations/formats';
 
 export interface ImportRow {
   /** Fixed for the draft's lifetime, so that a retry adds the player once. */
@@ -46,7 +47,7 @@ export function createImportDraft(
 
 export function getRosterErrorText(errorCode: RosterErrorCode): string {
   return getText(`rosterErrors.${errorCode}`, {
-    maxRowCount: LIMITS.maxImportRowCount.toLocaleString('en'),
+    maxRowCount: formatCount(LIMITS.maxImportRowCount),
     maxNameLength: LIMITS.maxDisplayNameLength,
   });
 }

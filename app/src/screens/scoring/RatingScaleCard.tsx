@@ -10,6 +10,7 @@ import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { Card } from '../../components/layout/Card';
 import { RowCard } from '../../components/layout/RowCard';
 import { getText } from '../../translations';
+import { formatCount } from '../../translations/formats';
 
 const RATING_SCALES = [10, 25, 50, DEFAULT_RATING_SCALE, 200];
 /** A sport's season, a semester and a school year. */
@@ -23,7 +24,7 @@ interface RatingScaleCardProps {
 }
 
 function formatEstimate(points: number): string {
-  return Math.round(Number(points.toPrecision(2))).toLocaleString('en');
+  return formatCount(Math.round(Number(points.toPrecision(2))));
 }
 
 export function RatingScaleCard({

@@ -8,12 +8,13 @@ import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { TeamBanner } from '../../components/team/TeamBanner';
 import { DeleteTeamDialog } from '../../modals/DeleteTeamDialog';
 import { TierDialog } from '../../modals/TierDialog';
-import { formatTimeZone, TimeZoneDialog } from '../../modals/TimeZoneDialog';
+import { TimeZoneDialog } from '../../modals/TimeZoneDialog';
 import { TransferTeamDialog } from '../../modals/TransferTeamDialog';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePostReportAlertText } from '../../stores/feed/usePostReportGroups';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
+import { formatTimeZone } from '../../translations/formats';
 
 const DIALOGS = {
   tier: TierDialog,

@@ -2,12 +2,12 @@ import type { ClaimRequest } from '@varsity99/core';
 
 import { queryPendingClaimRequests, queryUserClaimRequests } from '../../data/claimRequests';
 import { useLiveQuery, type LiveResult } from '../live/useLiveQuery';
-import { useSession } from '../session/useSession';
+import { useUserId } from '../session/useSession';
 import { useCurrentTeam } from '../team/currentTeam';
 
 /** The signed-in user's pending and declined requests to all teams. */
 export function useOwnClaimRequests(): LiveResult<ClaimRequest[]> {
-  const userId = useSession((session) => session.account?.userId);
+  const userId = useUserId();
   return useLiveQuery(userId ? queryUserClaimRequests(userId) : null);
 }
 

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
-import type { LiveQuery } from '../../data/liveQuery';
-import { useSession } from '../session/useSession';
-import { useStores } from '../storesContext';
 import { getStoreKey } from './liveStore';
 import type { LiveState } from './liveSubscription';
+import type { LiveQuery } from '../../data/liveQuery';
+import { useUserId } from '../session/useSession';
+import { useStores } from '../storesContext';
 
 export interface LiveResult<T> extends LiveState<T> {
   retry: () => void;
@@ -14,7 +14,7 @@ export interface LiveResult<T> extends LiveState<T> {
 /** Subscribes to `query`, or to nothing when it is null. Only a change of its key resubscribes. */
 export function useLiveQuery<T>(query: LiveQuery<T> | null): LiveResult<T> {
   const { live } = useStores();
-  const userId = useSession((session) => session.account?.userId);
+  const userId = useUserId();
   const storeKey = query && userId ? getStoreKey(userId, query) : null;
 
   const retainQuery = useEffectEvent((key: string) =>

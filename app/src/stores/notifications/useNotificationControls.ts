@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useSession } from '../session/useSession';
-import { useStores } from '../storesContext';
-import { useAction } from '../useAction';
 import {
   DEFAULT_REMINDER_TIME,
   updatePreferences,
   type TimeOfDay,
 } from './notificationPreferences';
 import { disableNotifications, enableNotifications } from './pushRegistration';
+import { useUserId } from '../session/useSession';
+import { useStores } from '../storesContext';
+import { useAction } from '../useAction';
 
 interface NotificationControls {
   isEnabled: boolean;
@@ -23,7 +23,7 @@ interface NotificationControls {
 
 export function useNotificationControls(): NotificationControls {
   const stores = useStores();
-  const userId = useSession((session) => session.account?.userId);
+  const userId = useUserId();
   const preferences = useStore(stores.device, (state) => state.notificationPreferences);
   const [failure, setFailure] = useState<NotificationControls['failure']>(null);
 

@@ -7,7 +7,7 @@ import { queryEarnedBadges } from '../../data/stats';
 import { queryTeam } from '../../data/teams';
 import { getStoreKey } from '../live/liveStore';
 import { useLiveQuery } from '../live/useLiveQuery';
-import { useSession } from '../session/useSession';
+import { useUserId } from '../session/useSession';
 import { useCurrentTeam } from '../team/currentTeam';
 
 const badgeKeysSchema = v.array(v.string());
@@ -26,7 +26,7 @@ interface PendingCelebration {
  * Sign-out erases the cache, so the badges that exist at sign-in count as celebrated.
  */
 export function useBadgeCelebration(): PendingCelebration | null {
-  const userId = useSession((session) => session.account?.userId);
+  const userId = useUserId();
   const { team, season, seasons, viewer } = useCurrentTeam();
   const [newestSeason = season] = seasons;
   const badges = useLiveQuery(

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import type { Preset } from '@varsity99/core';
+import { toggleItem, type Preset } from '@varsity99/core';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
@@ -36,11 +36,7 @@ export function useRosterMode(lastTapAt: number | undefined): RosterMode {
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
 
   function toggleSelection(membershipId: string): void {
-    setSelectedIds((ids) =>
-      ids?.includes(membershipId)
-        ? ids.filter((id) => id !== membershipId)
-        : [...(ids ?? []), membershipId],
-    );
+    setSelectedIds((ids) => toggleItem(ids ?? [], membershipId));
   }
 
   function resetMode(): void {

@@ -2,6 +2,7 @@ import {
   createAccount,
   requestPasswordReset,
   signInAccount,
+  verifyPassword,
   type Credentials,
 } from '../../data/auth';
 import { useServices } from '../storesContext';
@@ -15,4 +16,9 @@ export function useAuthRequests(): Record<AuthMode, (credentials: Credentials) =
     signUp: (credentials) => createAccount(auth, credentials),
     resetPassword: ({ email }) => requestPasswordReset(auth, email),
   };
+}
+
+export function useVerifyPassword(): (password: string) => Promise<void> {
+  const { auth } = useServices().firebase;
+  return (password) => verifyPassword(auth, password);
 }

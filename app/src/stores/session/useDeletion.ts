@@ -8,10 +8,9 @@ import {
   writePendingDeletion,
   type PendingDeletion,
 } from '../../data/pendingDeletion';
-import { verifyPassword } from '../../data/reauthentication';
 import { invokeCallable } from '../../data/requests';
 import { getText } from '../../translations';
-import { useServices, useStores, type Stores } from '../storesContext';
+import { useStores, type Stores } from '../storesContext';
 import { createErrorToast, useAction, type ErrorCode } from '../useAction';
 
 export type { PendingDeletion };
@@ -65,11 +64,6 @@ export function usePendingDeletion(userId: string): PendingDeletion | null | und
 export function useStartDeletion(): (deletion: PendingDeletion) => Promise<void> {
   const stores = useStores();
   return (deletion) => setPendingDeletion(stores, deletion);
-}
-
-export function useVerifyPassword(): (password: string) => Promise<void> {
-  const { auth } = useServices().firebase;
-  return (password) => verifyPassword(auth, password);
 }
 
 /** Runs `deletion` on mount. Both callables complete an interrupted run when called again. */

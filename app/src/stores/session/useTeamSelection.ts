@@ -1,17 +1,17 @@
 import { isHeadCoachRole, type Membership } from '@varsity99/core';
 import { useEffect, useRef } from 'react';
 
+import { useSession, useUserId } from './useSession';
 import { eraseCache } from '../../data/offlineCache';
 import { queryTeam } from '../../data/teams';
 import { queryUser, queryUserMemberships } from '../../data/users';
 import { getStoreKey } from '../live/liveStore';
 import { useLiveQuery, type LiveResult } from '../live/useLiveQuery';
 import { useStores, type Stores } from '../storesContext';
-import { useSession } from './useSession';
 
 /** The signed-in user's memberships in all teams, removed ones included. */
 export function useOwnMemberships(): LiveResult<Membership[]> {
-  const userId = useSession((session) => session.account?.userId);
+  const userId = useUserId();
   return useLiveQuery(userId ? queryUserMemberships(userId) : null);
 }
 

@@ -1,13 +1,13 @@
 import { findMemberByUserId } from '@varsity99/core';
 import { useEffect, useMemo } from 'react';
 
+import type { CurrentTeam } from './currentTeam';
 import { querySeasons, queryTeam, queryTeamSettings } from '../../data/teams';
 import { saveLastTeam } from '../../data/users';
 import { useLiveQuery, type LiveResult } from '../live/useLiveQuery';
-import { useSession } from '../session/useSession';
+import { useSession, useUserId } from '../session/useSession';
 import { useOwnMemberships } from '../session/useTeamSelection';
 import { useServices, useStores } from '../storesContext';
-import type { CurrentTeam } from './currentTeam';
 
 function useLastTeamSaver(userId: string, teamId: string): void {
   const { db } = useServices().firebase;
@@ -25,7 +25,7 @@ function useLastTeamSaver(userId: string, teamId: string): void {
 
 /** Loads what every screen of a team needs. `teamId` can be any team of the signed-in user. */
 export function useTeamData(teamId: string): LiveResult<CurrentTeam> {
-  const userId = useSession((session) => session.account?.userId);
+  const userId = useUserId();
   const viewedSeasonId = useSession((session) => session.viewedSeasonId);
   const teamResult = useLiveQuery(queryTeam(teamId));
   const seasonsResult = useLiveQuery(querySeasons(teamId));

@@ -1,0 +1,23 @@
+import { orderByOvr } from './rosterOrder';
+import { listMembershipIds } from '../teams/members';
+
+function createPlayer(name, stats) {
+  return { membershipId: name, displayName: name, stats };
+}
+
+describe('orderByOvr', () => {
+  const players = [
+    createPlayer('c', { ovr: 4 }),
+    createPlayer('b', { ovr: 9 }),
+    createPlayer('a', { ovr: 4 }),
+  ];
+
+  test('breaks ties by name', () => {
+    expect(listMembershipIds(orderByOvr(players, players))).toEqual(['b', 'a', 'c']);
+  });
+
+  test('prefers the OVR of the snapshot', () => {
+    const snapshot = [createPlayer('b', { ovr: 1 })];
+    expect(listMembershipIds(orderByOvr(players, snapshot))).toEqual(['a', 'c', 'b']);
+  });
+});
