@@ -2,10 +2,10 @@ import type { ClaimRequest, Member } from '@varsity99/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PlayerDetailsItem } from './PlayerDetailsItem';
 import { spacing, tints } from '../../theme';
 import { AppButton, type AppButtonProps } from '../components/base/AppButton';
 import { AppText } from '../components/base/AppText';
-import { PlayerSummary } from '../components/claims/PlayerSummary';
 import { Card } from '../components/layout/Card';
 import { RowCard } from '../components/layout/RowCard';
 import { useNow } from '../stores/deviceStore';
@@ -49,7 +49,7 @@ export function ClaimRequestItem({
 
   return (
     <Card style={styles.card}>
-      <PlayerSummary
+      <PlayerDetailsItem
         player={request}
         trailing={<AppText variant="helper">{formatElapsedTime(request.createdAt, now)}</AppText>}
       />
@@ -58,7 +58,7 @@ export function ClaimRequestItem({
           <AppText variant="sectionLabel" color={tints.success.text}>
             {getText('claimRequests.suggestion')}
           </AppText>
-          <PlayerSummary player={suggestedPlayer} />
+          <PlayerDetailsItem player={suggestedPlayer} />
           {renderButton('confirm', 'primary')}
         </RowCard>
       ) : (

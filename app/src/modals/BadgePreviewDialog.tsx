@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from './ConfirmDialog';
 import { BadgeEmblem } from '../components/badges/BadgeEmblem';
-import { MemberAvatar } from '../components/base/MemberAvatar';
 import { Notice } from '../components/feedback/Notice';
 import { QueryFallback } from '../components/feedback/QueryFallback';
-import { ListRow } from '../components/layout/ListRow';
 import { Row } from '../components/layout/Row';
+import { PlayerDetailsItem } from '../listitems/PlayerDetailsItem';
 import { useScoredPlayers } from '../stores/team/useScoredPlayers';
 import { getText } from '../translations';
 
@@ -47,14 +46,14 @@ export function BadgePreviewDialog({
         <QueryFallback result={players} />
       )}
       {earners.map(({ player, badgeCodes }) => (
-        <ListRow
+        <PlayerDetailsItem
           key={player.membershipId}
-          title={player.displayName}
+          player={player}
           subtitle={[
             ...badgeCodes.map((badgeCode) => getText(`badgeNames.${badgeCode}`)),
             ...(player.status === 'removed' ? [getText('common.formerPlayer')] : []),
           ].join(' · ')}
-          leading={<MemberAvatar member={player} />}
+
           trailing={
             <Row gap={0}>
               {badgeCodes.map((badgeCode) => (

@@ -4,12 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { AppDialog } from './AppDialog';
 import { AppButton } from '../components/base/AppButton';
 import { IconCircle } from '../components/base/IconCircle';
-import { MemberAvatar } from '../components/base/MemberAvatar';
 import { NoMatchesCard } from '../components/feedback/NoMatchesCard';
 import { SearchField } from '../components/forms/SearchField';
 import { ListRow } from '../components/layout/ListRow';
+import { PlayerDetailsItem } from '../listitems/PlayerDetailsItem';
 import { getText } from '../translations';
-import { formatPlayerDetails } from '../translations/formats';
 
 interface ReportSubjectDialogProps {
   players: readonly Member[];
@@ -43,11 +42,9 @@ export function ReportSubjectDialog({
       />
       {searchText !== '' && matches.length === 0 && <NoMatchesCard />}
       {matches.map((player) => (
-        <ListRow
+        <PlayerDetailsItem
           key={player.membershipId}
-          title={player.displayName}
-          subtitle={formatPlayerDetails(player)}
-          leading={<MemberAvatar member={player} />}
+          player={player}
           onPress={() => onSelect(player.membershipId)}
         />
       ))}

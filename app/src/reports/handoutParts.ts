@@ -11,6 +11,7 @@ import {
 
 import { colors, getTranslucentColor } from '../../theme';
 import { EMBLEM_VIEW_BOX, listEmblemLayers } from '../components/badges/badgeArtwork';
+import { CARD_STRIPES } from '../components/player/ovrCardArtwork';
 import { getText } from '../translations';
 import { formatInitials } from '../translations/formats';
 
@@ -42,12 +43,14 @@ export function renderCard({ team, season }: Handout, cardColors: TeamColors, co
     `--card-text: ${textColor}`,
     `--card-tile: ${getTranslucentColor(textColor)}`,
   ].join(';');
+  const { width, height, layers } = CARD_STRIPES;
+  const stripes = layers.map(
+    ({ path, opacity }) => renderHtml`<path d="${path}" fill-opacity="${opacity}"/>`,
+  );
   return renderHtml`
     <header class="card" style="${style}">
-      <svg class="stripes" width="150" height="190" fill="${secondaryColor}">
-        <path d="M70 0h44l36 46v56z"/>
-        <path d="M40 0h16l94 120v20z" fill-opacity="0.55"/>
-        <path d="M22 0h6l122 155v8z" fill-opacity="0.3"/>
+      <svg class="stripes" width="${width}" height="${height}" fill="${secondaryColor}">
+        ${stripes}
       </svg>
       <div class="team-line">
         <div class="logo"><span>${formatInitials(team.name)}</span></div>

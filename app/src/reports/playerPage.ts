@@ -19,7 +19,8 @@ import {
 } from './handoutParts';
 import { getGiverName } from './reportTexts';
 import { renderTrendChart } from './trendChart';
-import { categoryTints, goldCardColors } from '../../theme';
+import { categoryTints } from '../../theme';
+import { getOvrCardColors } from '../components/player/ovrCardArtwork';
 import { getText } from '../translations';
 import {
   formatCount,
@@ -45,7 +46,7 @@ function renderOvrCard(handout: Handout, player: HandoutPlayer): Html {
   );
   return renderCard(
     handout,
-    badgeCodes.includes('gold_card') ? goldCardColors : handout.team,
+    getOvrCardColors(handout.team, badgeCodes),
     renderHtml`
       <div class="identity">
         <div class="ovr"><b>${ovr}</b> ${getText('common.ovr')}</div>

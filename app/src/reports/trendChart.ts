@@ -1,4 +1,5 @@
 import {
+  computeOvrAxisMax,
   listDailyOvrs,
   renderHtml,
   type Handout,
@@ -6,9 +7,9 @@ import {
   type Html,
 } from '@varsity99/core';
 
+import { getAccentColor } from './handoutParts';
 import { colors } from '../../theme';
 import { getText } from '../translations';
-import { getAccentColor } from './handoutParts';
 import { formatIsoDate, formatShortDate } from '../translations/formats';
 
 /** The chart shares its row with the badges, if the player has any. */
@@ -16,7 +17,6 @@ const WIDTH_WITH_BADGES = 436;
 const FULL_WIDTH = 702;
 const HEIGHT = 160;
 const PLOT = { left: 28, top: 8, bottom: 140, rightMargin: 6 };
-const AXIS_STEP = 10;
 
 /** Renders nothing for a player whose OVR never changed. */
 export function renderTrendChart(
@@ -31,7 +31,7 @@ export function renderTrendChart(
   const width = stats.badgeCodes.length > 0 ? WIDTH_WITH_BADGES : FULL_WIDTH;
   const right = width - PLOT.rightMargin;
   const dayWidth = (right - PLOT.left) / (series.length - 1);
-  const axisMax = AXIS_STEP * Math.ceil(lastDay.ovr / AXIS_STEP);
+  const axisMax = computeOvrAxisMax(series);
   const color = getAccentColor(team);
 
   function getY(ovr: number): number {

@@ -1,4 +1,4 @@
-import { listDailyOvrs } from './ovrTrend';
+import { computeOvrAxisMax, listDailyOvrs } from './ovrTrend';
 
 test('starts at 0 and carries each value forward to endDate', () => {
   const snapshots = [
@@ -21,4 +21,12 @@ test('keeps a snapshot after endDate, for a phone whose date is behind the teamâ
 
 test('is empty without snapshots', () => {
   expect(listDailyOvrs([], '2026-10-08')).toEqual([]);
+});
+
+test.each([
+  [0, 10],
+  [40, 40],
+  [41, 50],
+])('the axis for OVR %i ends at %i', (ovr, expectedMax) => {
+  expect(computeOvrAxisMax([{ date: '2026-11-02', ovr }])).toBe(expectedMax);
 });

@@ -1,6 +1,8 @@
 import { shiftDate } from './calendar';
 import type { OvrSnapshot } from '../records/stats';
 
+const AXIS_STEP = 10;
+
 export type DailyOvr = Pick<OvrSnapshot, 'date' | 'ovr'>;
 
 /**
@@ -23,4 +25,9 @@ export function listDailyOvrs(snapshots: readonly DailyOvr[], endDate: string): 
     date = shiftDate(date, 1);
   }
   return series;
+}
+
+/** Returns the smallest positive multiple of `AXIS_STEP` that no OVR in `series` exceeds. */
+export function computeOvrAxisMax(series: readonly DailyOvr[]): number {
+  return AXIS_STEP * Math.ceil(Math.max(1, ...series.map(({ ovr }) => ovr)) / AXIS_STEP);
 }

@@ -3,11 +3,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../../theme';
+import { PlayerDetailsItem } from '../../listitems/PlayerDetailsItem';
 import { useRootNavigation } from '../../navigation/routes';
 import { getText } from '../../translations';
 import { AppButton } from '../base/AppButton';
-import { MemberAvatar } from '../base/MemberAvatar';
-import { ListRow } from '../layout/ListRow';
 
 const INITIAL_ROW_COUNT = 3;
 const ROW_COUNT_INCREMENT = 10;
@@ -30,10 +29,10 @@ export function ExpandablePlayerList({
     <View>
       {players.slice(0, rowCount).map((player) => (
         <View key={player.membershipId} style={styles.row}>
-          <ListRow
-            title={player.displayName}
+          <PlayerDetailsItem
+            player={player}
             subtitle={getSubtitle(player)}
-            leading={<MemberAvatar member={player} />}
+
             trailing={renderAction ? false : undefined}
             action={renderAction?.(player)}
             onPress={() =>

@@ -11,14 +11,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import {
-  colors,
-  cornerRadius,
-  getTranslucentColor,
-  goldCardColors,
-  pillRadius,
-  spacing,
-} from '../../../theme';
+import { CARD_STRIPES, getOvrCardColors } from './ovrCardArtwork';
+import { colors, cornerRadius, getTranslucentColor, pillRadius, spacing } from '../../../theme';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 import { formatPlayerDetails } from '../../translations/formats';
@@ -28,11 +22,18 @@ import { Fill, Row } from '../layout/Row';
 import { TeamLogo } from '../team/TeamLogo';
 
 function CornerStripes({ color }: { color: string }): ReactElement {
+  const { width, height, layers } = CARD_STRIPES;
   return (
-    <Svg width={150} height={190} viewBox="0 0 150 190" style={styles.stripes} aria-hidden>
-      <Path d="M70 0h44l36 46v56z" fill={color} />
-      <Path d="M40 0h16l94 120v20z" fill={color} opacity={0.55} />
-      <Path d="M22 0h6l122 155v8z" fill={color} opacity={0.3} />
+    <Svg
+      width={width}
+      height={height}
+      viewBox={`0 0 ${width} ${height}`}
+      style={styles.stripes}
+      aria-hidden
+    >
+      {layers.map(({ path, opacity }) => (
+        <Path key={path} d={path} fill={color} opacity={opacity} />
+      ))}
     </Svg>
   );
 }
@@ -53,9 +54,7 @@ function EarnedBadges({ badgeCodes }: { badgeCodes: readonly BadgeCode[] }): Rea
 export function OvrCard({ player }: { player: RatedPlayer }): ReactElement {
   const { team, season, logoUrl } = useCurrentTeam();
   const { stats } = player;
-  const { primaryColor, secondaryColor } = stats.badgeCodes.includes('gold_card')
-    ? goldCardColors
-    : team;
+  const { primaryColor, secondaryColor } = getOvrCardColors(team, stats.badgeCodes);
   const color = getContrastTextColor(primaryColor);
 
   return (

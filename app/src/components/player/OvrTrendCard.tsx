@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { OvrTrendGraph } from './OvrTrendGraph';
+import { OvrTrendChart } from './OvrTrendChart';
 import { useOvrTrend } from '../../stores/profile/useOvrTrend';
 import { getText } from '../../translations';
 import { formatShortDate } from '../../translations/formats';
@@ -33,7 +33,7 @@ export function OvrTrendCard({ membershipId }: { membershipId: string }): ReactE
         <AppText variant="heading">{valueText}</AppText>
         <AppText variant="helper">{getText('profile.trendHint')}</AppText>
       </View>
-      <OvrTrendGraph
+      <OvrTrendChart
         series={trend.data}
         selectedDay={selectedDay}
         valueText={valueText}

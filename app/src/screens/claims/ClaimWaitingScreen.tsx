@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 
 import { AppButton } from '../../components/base/AppButton';
 import { CLAIM_STATUS_STYLES } from '../../components/claims/OwnClaimLinks';
-import { PlayerSummary } from '../../components/claims/PlayerSummary';
 import { EmptyCard } from '../../components/feedback/EmptyCard';
 import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { Card } from '../../components/layout/Card';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { PlayerDetailsItem } from '../../listitems/PlayerDetailsItem';
 import { ConfirmDialog } from '../../modals/ConfirmDialog';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOwnClaimRequests } from '../../stores/claims/useClaimRequests';
@@ -80,7 +80,7 @@ export function ClaimWaitingScreen({
         {isDeclined && joinAgainButton}
       </EmptyCard>
       <Card title={getText('claimWaiting.sentAs')}>
-        <PlayerSummary player={request} />
+        <PlayerDetailsItem player={request} />
       </Card>
       {isConfirming && (
         <ConfirmDialog

@@ -3,18 +3,16 @@ import { findMember, playerFormSchema, type Member } from '@varsity99/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { MemberAvatar } from '../../components/base/MemberAvatar';
 import { EmptyCard } from '../../components/feedback/EmptyCard';
 import { EditFormScreen } from '../../components/forms/EditFormScreen';
 import { PlayerDetailFields } from '../../components/forms/PlayerDetailFields';
 import { Card } from '../../components/layout/Card';
-import { ListRow } from '../../components/layout/ListRow';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { PlayerDetailsItem } from '../../listitems/PlayerDetailsItem';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { useCallable } from '../../stores/useCallable';
 import { getText } from '../../translations';
-import { formatPlayerDetails } from '../../translations/formats';
 
 function PlayerForm({ teamId, player }: { teamId: string; player: Member }): ReactElement {
   const { membershipId, displayName, jerseyNumber, gradYear } = player;
@@ -35,11 +33,7 @@ function PlayerForm({ teamId, player }: { teamId: string; player: Member }): Rea
       successMessage={getText('editPlayer.saved')}
     >
       <Card>
-        <ListRow
-          title={displayName}
-          subtitle={formatPlayerDetails(player)}
-          leading={<MemberAvatar member={player} size={56} />}
-        />
+        <PlayerDetailsItem player={player} avatarSize={56} />
       </Card>
       <Card>
         <PlayerDetailFields control={control} />

@@ -1,11 +1,10 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { ActivityIndicator } from 'react-native';
 
-import { colors, spacing, tints } from '../../../theme';
+import { colors, tints } from '../../../theme';
 import { AppButton } from '../../components/base/AppButton';
 import { EmptyCard } from '../../components/feedback/EmptyCard';
+import { CenteredScreen } from '../../components/layout/CenteredScreen';
 import { useDeletionRunner, type PendingDeletion } from '../../stores/session/useDeletion';
 import { useSignOut } from '../../stores/session/useSignOut';
 import { getText } from '../../translations';
@@ -20,35 +19,27 @@ export function DeletionScreen({ userId, deletion }: DeletionScreenProps): React
   const signOut = useSignOut();
   const name = deletion.target === 'team' ? deletion.teamName : getText('deletion.account');
   return (
-    <SafeAreaView style={styles.screen}>
-      <StatusBar style="dark" />
-      <ScrollView aria-live="polite" contentContainerStyle={styles.content}>
-        {hasFailed ? (
-          <EmptyCard
-            icon="alert-outline"
-            tint={tints.warning}
-            title={getText('deletion.stalledTitle', { name })}
-            message={getText('deletion.stalledBody')}
-          >
-            <AppButton label={getText('common.retry')} onPress={retry} />
-            <AppButton variant="text" label={getText('deletion.signOut')} onPress={signOut} />
-          </EmptyCard>
-        ) : (
-          <EmptyCard
-            icon="trash-can-outline"
-            tint={tints.error}
-            title={getText('deletion.pendingTitle', { name })}
-            message={getText('deletion.pendingBody')}
-          >
-            <ActivityIndicator aria-label={getText('common.loading')} color={colors.mutedText} />
-          </EmptyCard>
-        )}
-      </ScrollView>
-    </SafeAreaView>
+    <CenteredScreen aria-live="polite">
+      {hasFailed ? (
+        <EmptyCard
+          icon="alert-outline"
+          tint={tints.warning}
+          title={getText('deletion.stalledTitle', { name })}
+          message={getText('deletion.stalledBody')}
+        >
+          <AppButton label={getText('common.retry')} onPress={retry} />
+          <AppButton variant="text" label={getText('deletion.signOut')} onPress={signOut} />
+        </EmptyCard>
+      ) : (
+        <EmptyCard
+          icon="trash-can-outline"
+          tint={tints.error}
+          title={getText('deletion.pendingTitle', { name })}
+          message={getText('deletion.pendingBody')}
+        >
+          <ActivityIndicator aria-label={getText('common.loading')} color={colors.mutedText} />
+        </EmptyCard>
+      )}
+    </CenteredScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.page },
-  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.md },
-});

@@ -1,4 +1,4 @@
-import type { DailyOvr } from '@varsity99/core';
+import { computeOvrAxisMax, type DailyOvr } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
@@ -9,13 +9,12 @@ import { formatShortDate } from '../../translations/formats';
 import { AppText } from '../base/AppText';
 import { Fill, Row } from '../layout/Row';
 
-const GRAPH_HEIGHT = 140;
+const CHART_HEIGHT = 140;
 /** Centers the outer grid lines on their labels, and leaves room for the marker. */
 const PLOT_INSET = typography.helper.lineHeight / 2;
-const AXIS_STEP = 10;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-interface OvrTrendGraphProps {
+interface OvrTrendChartProps {
   /** At least two consecutive days. */
   series: readonly DailyOvr[];
   selectedDay: DailyOvr;
@@ -24,17 +23,17 @@ interface OvrTrendGraphProps {
   onSelectDate: (date: string) => void;
 }
 
-export function OvrTrendGraph({
+export function OvrTrendChart({
   series,
   selectedDay,
   valueText,
   onSelectDate,
-}: OvrTrendGraphProps): ReactElement {
+}: OvrTrendChartProps): ReactElement {
   const [width, setWidth] = useState(0);
   const lastIndex = series.length - 1;
   const selectedIndex = series.indexOf(selectedDay);
   const dayWidth = (width - 2 * PLOT_INSET) / lastIndex;
-  const axisMax = AXIS_STEP * Math.ceil(Math.max(1, ...series.map(({ ovr }) => ovr)) / AXIS_STEP);
+  const axisMax = computeOvrAxisMax(series);
   const axisValues = [axisMax, axisMax / 2, 0];
   const axisDays = series.filter((_, index) => index === 0 || index === lastIndex);
 
@@ -42,7 +41,7 @@ export function OvrTrendGraph({
     return PLOT_INSET + index * dayWidth;
   }
   function getY(ovr: number): number {
-    return PLOT_INSET + (GRAPH_HEIGHT - 2 * PLOT_INSET) * (1 - ovr / axisMax);
+    return PLOT_INSET + (CHART_HEIGHT - 2 * PLOT_INSET) * (1 - ovr / axisMax);
   }
   function selectIndex(index: number): void {
     const day = series[Math.min(Math.max(index, 0), lastIndex)];
@@ -57,7 +56,7 @@ export function OvrTrendGraph({
   const markerY = getY(selectedDay.ovr);
 
   return (
-    <Row gap={spacing.xs} style={styles.graph}>
+    <Row gap={spacing.xs} style={styles.chart}>
       <View aria-hidden style={styles.valueAxis}>
         {axisValues.map((value) => (
           <AppText key={value} variant="helper" maxFontSizeMultiplier={1.4}>
@@ -81,7 +80,7 @@ export function OvrTrendGraph({
           onResponderMove={selectTouchedDay}
           style={styles.plot}
         >
-          <Svg width="100%" height={GRAPH_HEIGHT}>
+          <Svg width="100%" height={CHART_HEIGHT}>
             {axisValues.map((value) => (
               <Line
                 key={value}
@@ -128,8 +127,8 @@ export function OvrTrendGraph({
 }
 
 const styles = StyleSheet.create({
-  graph: { alignItems: 'flex-start' },
-  valueAxis: { height: GRAPH_HEIGHT, alignItems: 'flex-end', justifyContent: 'space-between' },
+  chart: { alignItems: 'flex-start' },
+  valueAxis: { height: CHART_HEIGHT, alignItems: 'flex-end', justifyContent: 'space-between' },
   plot: { pointerEvents: 'box-only' },
   dateAxis: { justifyContent: 'space-between' },
 });
