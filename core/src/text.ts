@@ -34,7 +34,7 @@ export function normalizeName(name: string): string {
     .trim();
 }
 
-export function compareText(left: string, right: string): number {
+function compareText(left: string, right: string): number {
   if (left === right) return 0;
   return left < right ? -1 : 1;
 }

@@ -11,7 +11,7 @@ import { getReference } from './collections';
 import { getErrorCode } from './errors';
 import { commitWithConflictRetry, runCommits } from './requests';
 
-export interface AwardBatch extends SeasonKey {
+interface AwardBatch extends SeasonKey {
   /** The `awardId` of the first recipient. */
   batchId: string;
   giverMembershipId: string;

@@ -10,7 +10,7 @@ import { orderBy, query, where, type Firestore, type Query } from 'firebase/fire
 import { getCollection } from './collections';
 import { createPagedLoader, type LoadOptions } from './pagedLoader';
 
-export interface ReportKey extends SeasonKey {
+interface ReportKey extends SeasonKey {
   /** Null for the whole team. */
   membershipId: string | null;
 }

@@ -1,5 +1,4 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationProp,
@@ -14,7 +13,7 @@ export type HomeTabParams = {
   Me: undefined;
 };
 
-export type RootStackParams = {
+type RootStackParams = {
   Welcome: undefined;
 
   RoleChoice: undefined;

@@ -16,7 +16,7 @@ import {
 
 export type LogoErrorCode = LogoFileErrorCode | 'accessDenied' | 'unreadable';
 
-export type LogoPickResult =
+type LogoPickResult =
   | { status: 'picked'; logoUrl: string }
   | { status: 'failed'; errorCode: LogoErrorCode }
   | { status: 'canceled' };

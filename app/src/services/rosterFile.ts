@@ -22,7 +22,7 @@ export interface RosterSource {
   sheetName?: string;
 }
 
-export type RosterFileResult =
+type RosterFileResult =
   | RosterSource
   | { errorCode: 'unsupportedFile'; extension: string }
   | { errorCode: 'unreadableFile' };

@@ -8,7 +8,7 @@ type TextPath<T> = {
   [K in keyof T & string]: T[K] extends string | { other: string } ? K : `${K}.${TextPath<T[K]>}`;
 }[keyof T & string];
 
-export type TextKey = TextPath<typeof en>;
+type TextKey = TextPath<typeof en>;
 
 const i18n = new I18n({ en });
 

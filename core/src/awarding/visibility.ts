@@ -1,4 +1,4 @@
-export interface VisibilityState {
+interface VisibilityState {
   isPublic: boolean;
   /** The user has set `isPublic` with the switch. */
   isSetByUser: boolean;

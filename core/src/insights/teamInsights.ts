@@ -8,14 +8,14 @@ import { compareByName } from '../text';
 /** An even split gives each category 0.25. */
 const MIN_BALANCED_SHARE = 0.2;
 
-export interface SeasonSummary {
+interface SeasonSummary {
   recognizedCount: number;
   awardCount: number;
   points: number;
   averageOvr: number;
 }
 
-export interface WeekSummary {
+interface WeekSummary {
   recognizedCount: number;
   /** Players whose OVR rose. */
   improvedCount: number;

@@ -17,7 +17,7 @@ export interface AwardPost extends BasePost, AwardContent {
   recipients: AwardRecipient[];
 }
 
-export interface BadgePost extends BasePost {
+interface BadgePost extends BasePost {
   postType: 'badge';
   badgeCode: BadgeCode;
 }

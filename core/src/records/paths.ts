@@ -37,7 +37,7 @@ export interface TeamRecords {
   postReports: PostReport;
 }
 
-export interface SeasonRecords {
+interface SeasonRecords {
   awards: Award;
   reactions: Reaction;
   feedPosts: FeedPost;

@@ -9,7 +9,7 @@ import { findHeaderError, isHeaderRow, readTableRows } from './tableRows';
 import { LIMITS } from '../limits';
 import { cleanSingleLine } from '../text';
 
-export type RosterCell = string | number | boolean | Date | null;
+type RosterCell = string | number | boolean | Date | null;
 type CellRows = readonly (readonly RosterCell[])[];
 
 export interface RosterOptions {

@@ -1,7 +1,7 @@
 import { getCurrentStreak } from './streaks';
 import { BADGE_CODES, type BadgeCode, type PlayerStats } from '../records/stats';
 
-export interface BadgeRule {
+interface BadgeRule {
   metric: 'streak' | 'ovr';
   threshold: number;
 }

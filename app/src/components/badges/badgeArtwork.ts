@@ -32,7 +32,7 @@ const EMBLEM_PATHS: Record<BadgeCode, Record<keyof EmblemColors, string>> = {
   },
 };
 
-export interface EmblemLayer {
+interface EmblemLayer {
   /** SVG path data in the coordinates of `EMBLEM_VIEW_BOX`. */
   path: string;
   fill: string;
