@@ -52,7 +52,7 @@ async function addAwardWrites(
  * returns that attempt's first award, and otherwise null.
  */
 export function saveAwardBatch(db: Firestore, batch: AwardBatch): Promise<Award | null> {
-  // A stalled attempt that lands between this one's read and commit makes the commit fail.
+  // The commit fails if a stalled attempt is saved after this attempt's read.
   return commitWithConflictRetry(db, (transaction) => addAwardWrites(db, transaction, batch));
 }
 

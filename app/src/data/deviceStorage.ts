@@ -1,4 +1,6 @@
-/** Values that exist only on this phone. Unlike the offline cache, they cannot be fetched again. */
+/**
+ * Values that exist only on this device. Unlike the offline cache, they cannot be fetched again.
+ */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 

@@ -32,7 +32,7 @@ export function createDeviceToken(
   fields: Pick<DeviceToken, 'token' | 'platform'>,
 ): Promise<void> {
   return commitWithConflictRetry(db, async (transaction) => {
-    // This read makes a delayed commit fail if the user's document is deleted before it lands.
+    // This read makes a delayed commit fail if the user's document is deleted first.
     await transaction.get(getReference(db, getRootPath('users'), key.userId));
     // Rejects for an account that is already deleted.
     await auth.currentUser?.reload();

@@ -15,7 +15,7 @@ import { getCollection, getReference } from './collections';
 export interface LiveQuery<T> {
   /** Equal keys share one listener. The key of a team's data starts with the team's path. */
   key: string;
-  /** Whether results are saved on the phone for offline use. */
+  /** Whether results are saved on the device for offline use. */
   isCached?: boolean;
   subscribe(
     db: Firestore,
@@ -87,8 +87,8 @@ export function createCollectionQuery<T>(
 }
 
 /**
- * Reopens the stream that all listeners share. On a phone, the SDK does not learn of network
- * changes: it would wait out a backoff of up to a minute, or keep a dead connection.
+ * Reopens the stream that all listeners share. On a device, the SDK does not learn of network
+ * changes: it would wait for a backoff of up to a minute, or keep a broken connection.
  */
 export async function reconnectListeners(db: Firestore): Promise<void> {
   await Promise.all([disableNetwork(db), enableNetwork(db)]);

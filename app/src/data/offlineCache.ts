@@ -43,7 +43,7 @@ export async function readCache(key: string): Promise<unknown> {
   }
 }
 
-/** When storage is full, this deletes the outdated entry and evicts season data to make room. */
+/** When storage is full, this deletes the outdated entry and evicts all season data. */
 export async function writeCache(key: string, data: unknown): Promise<void> {
   try {
     await AsyncStorage.setItem(KEY_PREFIX + key, encodeEntry(JSON.stringify(data)));

@@ -18,7 +18,7 @@ export async function readPendingDeletion(userId: string): Promise<PendingDeleti
   return v.is(pendingDeletionSchema, storedValue) ? storedValue : null;
 }
 
-/** Saves `deletion` on the phone, so that it resumes after a restart. Sign-out erases it. */
+/** Saves `deletion` on the device, so that it resumes after a restart. Sign-out erases it. */
 export function writePendingDeletion(
   userId: string,
   deletion: PendingDeletion | null,

@@ -13,7 +13,7 @@ type AddWrites<T> = (transaction: Transaction) => Promise<T>;
 /** The calls that were sent and have no reply yet, including those that have timed out. */
 const pendingCalls = new Set<{ name: CallableName }>();
 
-/** Rejects after `timeoutMs`. The request may still land, so it must be safe to repeat. */
+/** Rejects after `timeoutMs`. The request may still succeed, so it must be safe to repeat. */
 export function enforceTimeout<T>(request: Promise<T>, timeoutMs = REQUEST_TIMEOUT_MS): Promise<T> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new RequestError('timeout')), timeoutMs);

@@ -37,19 +37,22 @@ export function queryEarnedBadges(
   );
 }
 
-/** Yields the newest stored board of `leaderboardType`, or an empty list. */
+/** Yields the newest stored leaderboard of `leaderboardType`, or an empty list. */
 export function queryLatestLeaderboard(
   seasonKey: SeasonKey,
   leaderboardType: StoredLeaderboard['leaderboardType'],
 ): LiveQuery<StoredLeaderboard[]> {
   return {
-    ...createCollectionQuery(getSeasonPath(seasonKey, 'leaderboards'), leaderboardType, (boards) =>
-      query(
-        boards,
-        where('leaderboardType', '==', leaderboardType),
-        orderBy('endsAt', 'desc'),
-        limit(1),
-      ),
+    ...createCollectionQuery(
+      getSeasonPath(seasonKey, 'leaderboards'),
+      leaderboardType,
+      (leaderboards) =>
+        query(
+          leaderboards,
+          where('leaderboardType', '==', leaderboardType),
+          orderBy('endsAt', 'desc'),
+          limit(1),
+        ),
     ),
     isCached: true,
   };

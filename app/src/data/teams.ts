@@ -4,8 +4,8 @@ import {
   getTeamPath,
   type CodeType,
   type JoinCode,
-  type Season,
   type LogoSettings,
+  type Season,
   type SettingsRecords,
   type TeamColors,
   type TeamRecord,
@@ -37,7 +37,7 @@ export function queryTeamSettings<K extends keyof SettingsRecords>(
   return { ...createDocumentQuery(getSettingsPath<K>(teamId), settingsId), isCached: true };
 }
 
-/** Applies `applyChange` to the stored document, so that an edit from another phone is kept. */
+/** Applies `applyChange` to the stored document, so that an edit from another device is kept. */
 export function changeTeamSettings<K extends keyof SettingsRecords>(
   db: Firestore,
   teamId: string,

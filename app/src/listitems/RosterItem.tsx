@@ -15,7 +15,7 @@ import { Fill } from '../components/layout/Row';
 import { OvrValue } from '../components/player/OvrValue';
 import { QuickAwardButton } from '../components/roster/QuickAwardButton';
 import {
-  APPEARANCE_BY_STATUS,
+  APPEARANCE_BY_AWARD_STATUS,
   DetailsSubtitle,
   formatAwardStatus,
   StatusSubtitle,
@@ -66,7 +66,7 @@ export const RosterItem = memo(function RosterItem(props: RosterItemProps): Reac
   const detailsText = formatPlayerDetails(props);
   const tint = isSelected
     ? tints.info
-    : quickAward && APPEARANCE_BY_STATUS[quickAward.state.status].tint;
+    : quickAward && APPEARANCE_BY_AWARD_STATUS[quickAward.state.status].tint;
 
   return (
     <Card style={[styles.card, tint && { backgroundColor: tint.fill, borderColor: tint.border }]}>

@@ -1,17 +1,17 @@
 import { normalizeName } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 
+import { ConfirmDialog } from './ConfirmDialog';
 import { FieldFrame } from '../components/forms/FieldFrame';
 import { OutlinedInput } from '../components/forms/OutlinedInput';
 import { useStartDeletion } from '../stores/session/useDeletion';
 import { useCurrentTeam } from '../stores/team/currentTeam';
 import { useAction } from '../stores/useAction';
 import { getText } from '../translations';
-import { ConfirmDialog } from './ConfirmDialog';
 
 export function DeleteTeamDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { team } = useCurrentTeam();
-  const startDeletion = useAction(useStartDeletion());
+  const deleteAction = useAction(useStartDeletion());
   const [typedName, setTypedName] = useState('');
   const label = getText('createTeam.name');
   return (
@@ -21,7 +21,7 @@ export function DeleteTeamDialog({ onClose }: { onClose: () => void }): ReactEle
       confirmLabel={getText('teamSettings.deleteConfirm')}
       isDestructive
       isConfirmDisabled={typedName === '' || normalizeName(typedName) !== normalizeName(team.name)}
-      onConfirm={() => startDeletion.run({ target: 'team', teamId: team.id, teamName: team.name })}
+      onConfirm={() => deleteAction.run({ target: 'team', teamId: team.id, teamName: team.name })}
       onCancel={onClose}
     >
       <FieldFrame

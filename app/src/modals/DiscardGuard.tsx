@@ -1,12 +1,14 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { getText } from '../translations';
 import { ConfirmDialog } from './ConfirmDialog';
+import { getText } from '../translations';
 
 interface DiscardGuardProps {
   hasChanges: boolean;
-  /** Set it after a save, in place of calling `goBack`, to close the screen without a question. */
+  /**
+   * Set it after a save, in place of calling `goBack`, to close the screen without confirmation.
+   */
   shouldClose?: boolean;
 }
 

@@ -3,12 +3,12 @@ import { CALLABLE_SCHEMAS } from '@varsity99/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { ConfirmDialog } from './ConfirmDialog';
 import { FormTextField } from '../components/forms/FormTextField';
 import { useCurrentTeam } from '../stores/team/currentTeam';
 import { useAction } from '../stores/useAction';
 import { useCallable } from '../stores/useCallable';
 import { getText } from '../translations';
-import { ConfirmDialog } from './ConfirmDialog';
 
 /** For staff only. A player's name is edited by a coach. */
 export function OwnNameDialog({ onClose }: { onClose: () => void }): ReactElement {
@@ -22,14 +22,14 @@ export function OwnNameDialog({ onClose }: { onClose: () => void }): ReactElemen
       displayName: viewer.displayName,
     },
   });
-  const save = useAction(handleSubmit((values) => updateMember(values).then(onClose)));
+  const saveAction = useAction(handleSubmit((values) => updateMember(values).then(onClose)));
   return (
     <ConfirmDialog
       title={getText('settings.editName')}
       message={getText('createTeam.displayNameHelper')}
       confirmLabel={getText('common.save')}
-      isPending={save.isPending}
-      onConfirm={save.run}
+      isPending={saveAction.isPending}
+      onConfirm={saveAction.run}
       onCancel={onClose}
     >
       <FormTextField

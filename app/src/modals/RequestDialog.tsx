@@ -21,7 +21,7 @@ export function RequestDialog({
   ...dialogProps
 }: RequestDialogProps): ReactElement {
   const showToast = useShowToast();
-  const request = useAction(async () => {
+  const confirmAction = useAction(async () => {
     await sendRequest();
     showToast({ message: successMessage });
     onClose();
@@ -29,8 +29,8 @@ export function RequestDialog({
   return (
     <ConfirmDialog
       {...dialogProps}
-      isPending={request.isPending}
-      onConfirm={request.run}
+      isPending={confirmAction.isPending}
+      onConfirm={confirmAction.run}
       onCancel={onClose}
     />
   );

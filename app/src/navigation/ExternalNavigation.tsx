@@ -52,7 +52,7 @@ function usePendingTab(container: OptionalContainer): void {
   }, [container, device, role, tab]);
 }
 
-/** Connects the navigator to the phone: invitation links, reminders and taps on notifications. */
+/** Connects the navigator to the device: invitation links, reminders and taps on notifications. */
 export function ExternalNavigation(): null {
   const container = useReadyContainer();
   usePendingTab(container);

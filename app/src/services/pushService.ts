@@ -8,7 +8,7 @@ export interface PushNotification {
   tab: NotificationTab;
 }
 
-/** A notification that the phone repeats every week, in its local time. */
+/** A notification that the device repeats every week, in its local time. */
 export interface Reminder extends PushNotification {
   /** 1 is Sunday, and 7 is Saturday. */
   weekday: number;

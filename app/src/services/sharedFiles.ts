@@ -13,7 +13,7 @@ const SHARE_OPTIONS_BY_FORMAT = {
 /** US Letter, in points. `textZoom` stops Android's font scale from overflowing a page. */
 const PRINT_OPTIONS = { width: 612, height: 792, textZoom: 100 };
 
-export interface FileSource {
+export interface ShareableFile {
   /** The file name without its extension. */
   stem: string;
   format: keyof typeof SHARE_OPTIONS_BY_FORMAT;
@@ -40,7 +40,7 @@ export function deleteSharedFiles(): void {
   }
 }
 
-async function writeFile(file: File, { format, content }: FileSource): Promise<void> {
+async function writeFile(file: File, { format, content }: ShareableFile): Promise<void> {
   if (format === 'pdf') {
     const { uri } = await printToFileAsync({ html: content, ...PRINT_OPTIONS });
     await new File(uri).move(file, { overwrite: true });
@@ -55,7 +55,7 @@ async function writeFile(file: File, { format, content }: FileSource): Promise<v
  * aborted. The file outlives the sheet, because an Android app can read it after the sheet closes.
  */
 export async function shareFile(
-  source: FileSource,
+  source: ShareableFile,
   { signal, onWritten }: ShareOptions = {},
 ): Promise<void> {
   deleteSharedFiles();

@@ -4,7 +4,7 @@ import type { PushService } from './pushService';
 import type { AppLinks } from '../../config';
 import type { FirebaseHandles } from '../data/firebaseHandles';
 
-/** What an entry point hands to `App`. */
+/** The dependencies that an entry point passes to `App`. */
 export interface Services {
   firebase: FirebaseHandles;
   push: PushService;

@@ -2,9 +2,9 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { AppState } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
-import type { NotificationTab } from '../services/pushService';
 import type { NotificationPreferences } from './notifications/notificationPreferences';
 import { useStores, type Stores } from './storesContext';
+import type { NotificationTab } from '../services/pushService';
 
 export interface DeviceState {
   isOffline: boolean;
@@ -12,7 +12,7 @@ export interface DeviceState {
   now: number;
   /** Incremented when the connection returns, and when the app returns from the background. */
   resumeCount: number;
-  /** Null if the account has chosen none on this phone, and undefined until storage is read. */
+  /** Null if the account has chosen none on this device, and undefined until storage is read. */
   notificationPreferences: NotificationPreferences | null | undefined;
   /** The tab of a tapped notification, until the navigator has opened it. */
   pendingTab: NotificationTab | null;
@@ -28,7 +28,10 @@ export function createDeviceStore(): StoreApi<DeviceState> {
   }));
 }
 
-/** Follows the clock, the connection and returns to the foreground, until the result is called. */
+/**
+ * Follows the clock, the connection and returns to the foreground, until the returned function is
+ * called.
+ */
 export function syncDeviceState({ device, live, services }: Stores): () => void {
   let clockTimer: ReturnType<typeof setTimeout> | undefined;
   function updateClock(): void {

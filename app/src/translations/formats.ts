@@ -25,7 +25,7 @@ export function formatShortDate(value: DateValue): string {
   return format(parseDateValue(value), 'MMM d');
 }
 
-/** Formats the phone's local date as 'YYYY-MM-DD'. */
+/** Formats the device's local date as 'YYYY-MM-DD'. */
 export function formatIsoDate(date: Date | number): string {
   return format(date, 'yyyy-MM-dd');
 }
@@ -38,7 +38,7 @@ export function formatElapsedTime(instant: number, now: number): string {
   return getText('time.hoursAgo', { count: Math.floor(minuteCount / minutesInHour) });
 }
 
-/** Formats as "#12 · Class of 2028", leaving out what is unknown. */
+/** Formats as "#12 · Class of 2028", omitting null fields. */
 export function formatPlayerDetails({
   jerseyNumber,
   gradYear,

@@ -1,11 +1,11 @@
-import { orderByOvr } from './rosterOrder';
+import { sortByOvr } from './rosterOrder';
 import { listMembershipIds } from '../teams/members';
 
 function createPlayer(name, stats) {
   return { membershipId: name, displayName: name, stats };
 }
 
-describe('orderByOvr', () => {
+describe('sortByOvr', () => {
   const players = [
     createPlayer('c', { ovr: 4 }),
     createPlayer('b', { ovr: 9 }),
@@ -13,11 +13,11 @@ describe('orderByOvr', () => {
   ];
 
   test('breaks ties by name', () => {
-    expect(listMembershipIds(orderByOvr(players, players))).toEqual(['b', 'a', 'c']);
+    expect(listMembershipIds(sortByOvr(players, players))).toEqual(['b', 'a', 'c']);
   });
 
   test('prefers the OVR of the snapshot', () => {
     const snapshot = [createPlayer('b', { ovr: 1 })];
-    expect(listMembershipIds(orderByOvr(players, snapshot))).toEqual(['a', 'c', 'b']);
+    expect(listMembershipIds(sortByOvr(players, snapshot))).toEqual(['a', 'c', 'b']);
   });
 });

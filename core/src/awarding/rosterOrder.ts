@@ -5,7 +5,7 @@ import { compareByName } from '../text';
  * Orders `players` by descending OVR, then by name. A player's OVR is read from `snapshot` if it
  * has one, so that the order can stay fixed while ratings change.
  */
-export function orderByOvr(
+export function sortByOvr(
   players: readonly RatedPlayer[],
   snapshot: readonly RatedPlayer[],
 ): RatedPlayer[] {

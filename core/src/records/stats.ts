@@ -68,14 +68,14 @@ export interface LeaderboardScore {
   reachedAt: number;
 }
 
-/** The final board of one team day or week. */
+/** The final leaderboard of one team day or week. */
 export interface StoredLeaderboard {
   id: string;
   leaderboardType: 'daily' | 'weekly';
   startDate: string;
   startsAt: number;
   endsAt: number;
-  /** End of the following period, when this board stops being Yesterday or Last week. */
+  /** End of the following period, when this leaderboard stops being Yesterday or Last week. */
   expiresAt: number;
   scoresByMembershipId: Record<string, LeaderboardScore>;
 }

@@ -70,7 +70,7 @@ export interface Season {
   endDate: string | null;
   status: 'active' | 'closed';
   createdAt: number;
-  /** End of the earliest team day whose final boards are not stored yet. Null when closed. */
+  /** End of the earliest team day whose final leaderboards are not stored yet. Null when closed. */
   nextRolloverAt: number | null;
   /** This field and the two below are null until closing freezes them. */
   endedAt: number | null;

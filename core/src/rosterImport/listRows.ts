@@ -39,17 +39,17 @@ const LINE_PATTERN = new RegExp(
 );
 const HIGH_SCHOOL_GRADE_PATTERN = /^(9|1[0-2])(\.0)?$/;
 /** The classes that, unlike Jr. and Senior, are never part of a name. */
-const EVIDENT_CLASS_PATTERN = /(^| )(fr\.|so\.|soph\.?|freshman|sophomore)$|^(fr|so)$/i;
+const UNAMBIGUOUS_CLASS_PATTERN = /(^| )(fr\.|so\.|soph\.?|freshman|sophomore)$|^(fr|so)$/i;
 const TRAILING_CLASS_SEPARATOR = / (?=(?:fr|so|soph|jr|sr|freshman|sophomore|junior|senior)\.?$)/i;
 
 function splitCell(cell: string, cellIndex: number): string[] {
   const [, jersey = '', name = cell, details = ''] = LINE_PATTERN.exec(cell) ?? [];
   // The tail belongs to the name in "Player 2" and in "JUAN CARLOS DE LA CRUZ".
   const isOneWord = !name.includes(' ');
-  const isNameTail = /^[A-Z]/.test(details)
+  const isPartOfName = /^[A-Z]/.test(details)
     ? isOneWord || name === name.toUpperCase()
     : isOneWord && cellIndex === 0 && /^\d/.test(details);
-  return isNameTail ? [jersey, `${name} ${details}`] : [jersey, name, ...details.split(/[ ()]/)];
+  return isPartOfName ? [jersey, `${name} ${details}`] : [jersey, name, ...details.split(/[ ()]/)];
 }
 
 function listValues(
@@ -131,7 +131,7 @@ function hasIrregularMarkers(rows: readonly SourceRow[]): boolean {
 
 export function readListRows(sourceRows: readonly SourceRow[], options: ListOptions): PlayerRow[] {
   const hasClasses = sourceRows.some(({ cells }) =>
-    cells.some((cell) => EVIDENT_CLASS_PATTERN.test(cell)),
+    cells.some((cell) => UNAMBIGUOUS_CLASS_PATTERN.test(cell)),
   );
   const playerRows = assignValues(
     sourceRows.map((row) => classifyValues(row, { ...options, hasClasses })),

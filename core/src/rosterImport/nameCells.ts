@@ -1,5 +1,5 @@
-import { LIMITS } from '../limits';
 import type { RosterErrorCode } from './parsedRoster';
+import { LIMITS } from '../limits';
 
 export const NAME_SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv)\.?$/i;
 
@@ -17,7 +17,7 @@ export function listNameWords(name: string): string[] {
   return name.split(' ').filter((word) => word !== '' && !NAME_SUFFIX_PATTERN.test(word));
 }
 
-function convertCapitals(name: string): string {
+function convertUppercaseWords(name: string): string {
   return name.replace(/[\p{L}\p{M}]+/gu, (word: string, offset: number) => {
     const isSuffix = offset > 0 && /^[JS]R$/.test(word);
     if (word !== word.toUpperCase() || (ABBREVIATION_PATTERN.test(word) && !isSuffix)) return word;
@@ -33,17 +33,17 @@ function splitAtCommas(text: string): string[][] {
     .filter((words) => words.length > 0);
 }
 
-function isEvidentSurname(words: readonly string[]): boolean {
+function isUnambiguousSurname(words: readonly string[]): boolean {
   return words.length === 1 || SURNAME_PARTICLE_PATTERN.test(words[0] ?? '');
 }
 
 /**
  * "Garcia Lopez, Juan" has the form of "John Smith, Quarterback". It starts with a surname if most
- * of the names with a comma evidently do.
+ * of the names with a comma unambiguously do.
  */
 export function detectLastNameFirst(nameTexts: readonly string[]): boolean {
   const pairs = nameTexts.map(splitAtCommas).filter((parts) => parts.length === 2);
-  return pairs.filter(([words = []]) => isEvidentSurname(words)).length > pairs.length / 2;
+  return pairs.filter(([words = []]) => isUnambiguousSurname(words)).length > pairs.length / 2;
 }
 
 /** Turns "Smith, John Jr." into "John Smith Jr.". Returns null if `text` may not be one name. */
@@ -69,7 +69,7 @@ export function parseDisplayName(
 
   const orderedName = reorderName(text.replace(/,$/, ''), isLastNameFirst);
   if (orderedName === null) return { errorCode: 'ambiguousName' };
-  const displayName = convertCapitals(orderedName).trim();
+  const displayName = convertUppercaseWords(orderedName).trim();
   if (displayName.length < LIMITS.minNameLength) return { errorCode: 'invalidName' };
   if (displayName.length > LIMITS.maxDisplayNameLength) return { errorCode: 'nameTooLong' };
   return { displayName };

@@ -1,5 +1,4 @@
 /** Reads rows by the columns that a header row names. */
-import { normalizeName } from '../text';
 import { readListRows, type ListOptions } from './listRows';
 import type { RosterError } from './parsedRoster';
 import {
@@ -9,6 +8,7 @@ import {
   type PlayerRow,
   type SourceRow,
 } from './rows';
+import { normalizeName } from '../text';
 
 /** Each pattern matches a header cell in lowercase, without spaces and punctuation. */
 const HEADER_PATTERNS = [
@@ -64,7 +64,7 @@ export function isHeaderRow(row: SourceRow): boolean {
   return listNameColumns(parseHeader(row)).length > 0;
 }
 
-/** Tells a data row with "Player" in its Role column from a repeated header. */
+/** Distinguishes a data row with "Player" in its Role column from a repeated header. */
 function hasPlayerName(row: SourceRow, header: Header): boolean {
   const labels = parseHeader(row);
   return listNameColumns(header)

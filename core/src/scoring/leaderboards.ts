@@ -1,7 +1,7 @@
+import { getDayPoints, getWeekOvrGain, getWeekPoints } from './periods';
 import type { Category } from '../records/award';
 import type { LeaderboardScore, PlayerStats } from '../records/stats';
 import { compareByName, type NamedMember } from '../text';
-import { getDayPoints, getWeekOvrGain, getWeekPoints } from './periods';
 
 export const LEADERBOARD_ROW_COUNT = 10;
 
@@ -40,7 +40,7 @@ function createScore(value: number, reachedAt: number | null): LeaderboardScore 
   return reachedAt === null ? undefined : { value, reachedAt };
 }
 
-/** Returns undefined for a player with no points in the board's period or category. */
+/** Returns undefined for a player with no points in the leaderboard's period or category. */
 function getLiveScore(
   leaderboardType: LeaderboardType,
   stats: PlayerStats,

@@ -11,7 +11,10 @@ import { IconCircle } from '../base/IconCircle';
 import { Card } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
 
-export const CLAIM_STATUS_STYLES: Record<ClaimRequest['status'], { icon: IconName; tint: Tint }> = {
+export const APPEARANCE_BY_CLAIM_STATUS: Record<
+  ClaimRequest['status'],
+  { icon: IconName; tint: Tint }
+> = {
   pending: { icon: 'account-clock', tint: tints.warning },
   declined: { icon: 'account-cancel', tint: tints.error },
 };
@@ -20,14 +23,14 @@ export const CLAIM_STATUS_STYLES: Record<ClaimRequest['status'], { icon: IconNam
 export function OwnClaimLinks(): ReactElement[] | undefined {
   const navigation = useRootNavigation();
   return useOwnClaimRequests().data?.map(({ teamId, status, displayName, createdAt }) => (
-    <Card key={teamId} style={{ borderColor: CLAIM_STATUS_STYLES[status].tint.border }}>
+    <Card key={teamId} style={{ borderColor: APPEARANCE_BY_CLAIM_STATUS[status].tint.border }}>
       <ListRow
         title={getText(`claimWaiting.${status}.title`)}
         subtitle={getText('claimWaiting.summary', {
           name: displayName,
           date: formatShortDate(createdAt),
         })}
-        leading={<IconCircle {...CLAIM_STATUS_STYLES[status]} size={52} />}
+        leading={<IconCircle {...APPEARANCE_BY_CLAIM_STATUS[status]} size={52} />}
         onPress={() => navigation.navigate('ClaimWaiting', { teamId })}
       />
     </Card>

@@ -9,7 +9,7 @@ import { KeyboardSafeOverlay } from '../layout/KeyboardSafeOverlay';
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 
-/** Clears the tab bar and a screen's footer. */
+/** Avoids the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 68;
 
 export function ToastHost(): ReactElement | null {

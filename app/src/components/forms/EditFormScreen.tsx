@@ -28,7 +28,7 @@ export function EditFormScreen<TValues extends FieldValues, TOutput>({
 }: EditFormScreenProps<TValues, TOutput>): ReactElement {
   const showToast = useShowToast();
   const [isSaved, setIsSaved] = useState(false);
-  const save = useAction(
+  const saveAction = useAction(
     handleSubmit(async (values) => {
       await saveValues(values);
       showToast({ message: successMessage });
@@ -37,7 +37,9 @@ export function EditFormScreen<TValues extends FieldValues, TOutput>({
   );
   return (
     <ScrollScreen
-      footer={<AppButton label={submitLabel} isLoading={save.isPending} onPress={save.run} />}
+      footer={
+        <AppButton label={submitLabel} isLoading={saveAction.isPending} onPress={saveAction.run} />
+      }
     >
       {children}
       <DiscardGuard hasChanges={hasChanges} shouldClose={isSaved} />

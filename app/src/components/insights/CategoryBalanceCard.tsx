@@ -18,7 +18,7 @@ import { FractionBar } from '../base/FractionBar';
 import { IconHeaderCard } from '../layout/IconHeaderCard';
 import { Row } from '../layout/Row';
 
-function describeBalance(balance: readonly CategoryShare[]): string {
+function formatBalance(balance: readonly CategoryShare[]): string {
   if (sumPoints(balance) === 0) return getText('insights.balance.empty');
   const category = findUnderusedCategory(balance);
   if (category === null) return getText('insights.balance.even');
@@ -58,7 +58,7 @@ export function CategoryBalanceCard({
       icon="scale-balance"
       tint={tints.neutral}
       title={getText('insights.balance.title')}
-      subtitle={describeBalance(balance)}
+      subtitle={formatBalance(balance)}
     >
       {balance.map((categoryShare) => (
         <CategoryShareRow key={categoryShare.category} {...categoryShare} />

@@ -15,9 +15,9 @@ export function ExpiringStreaksCard({
   players: readonly RatedPlayer[];
 }): ReactElement {
   const navigation = useRootNavigation();
-  const playersAtRisk = listExpiringStreaks(players, useSeasonNow());
-  const membershipIds = listMembershipIds(playersAtRisk);
-  const count = playersAtRisk.length;
+  const expiringPlayers = listExpiringStreaks(players, useSeasonNow());
+  const membershipIds = listMembershipIds(expiringPlayers);
+  const count = expiringPlayers.length;
   return (
     <IconHeaderCard
       icon={count > 0 ? 'fire' : 'check'}
@@ -32,7 +32,7 @@ export function ExpiringStreaksCard({
             onPress={() => navigation.navigate('AwardPoints', { membershipIds })}
           />
           <ExpandablePlayerList
-            players={playersAtRisk}
+            players={expiringPlayers}
             getSubtitle={({ stats }) =>
               getText('insights.streaks.length', { count: stats.currentStreak })
             }

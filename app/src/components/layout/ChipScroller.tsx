@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../../../theme';
 
-/** A line of chips that scrolls sideways. */
+/** A line of chips that scrolls horizontally. */
 export function ChipScroller({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView

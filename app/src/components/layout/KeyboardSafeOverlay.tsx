@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
-/** Covers the part of the window above the keyboard, and lets touches through. */
+/** Covers the part of the window above the keyboard, and does not capture touches. */
 export function KeyboardSafeOverlay({ children }: { children: ReactNode }): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>

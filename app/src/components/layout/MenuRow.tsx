@@ -12,7 +12,7 @@ interface MenuRowProps {
   title: string;
   subtitle?: string;
   tint?: Tint;
-  /** Replaces the chevron with a chip that asks for attention. */
+  /** Replaces the chevron with an error-tinted chip. */
   alertText?: string;
   onPress: () => void;
 }

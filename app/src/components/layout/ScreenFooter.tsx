@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../../../theme';
 
-/** Pins a screen's main action above the home bar. */
+/** Pins a screen's main action above the home indicator. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return <View style={[styles.footer, { paddingBottom: bottom + spacing.md }]}>{children}</View>;

@@ -11,7 +11,7 @@ interface ScrollScreenProps {
   footer?: ReactNode;
 }
 
-/** A page of cards that stays clear of the keyboard and the home bar. */
+/** A page of cards that stays clear of the keyboard and the home indicator. */
 export function ScrollScreen({ children, footer }: ScrollScreenProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (

@@ -13,7 +13,7 @@ import { ChipScroller } from '../layout/ChipScroller';
 const SEGMENTS = ['daily', 'weekly', 'category', 'season'] as const;
 type Segment = (typeof SEGMENTS)[number];
 
-/** The first board of a segment is its default. */
+/** The first leaderboard of a segment is its default. */
 const LEADERBOARD_IDS_BY_SEGMENT: Record<Segment, readonly [LeaderboardId, ...LeaderboardId[]]> = {
   daily: ['daily', 'yesterday'],
   weekly: ['weekly', 'lastWeek', 'groups', 'mostImproved'],

@@ -10,7 +10,7 @@ import { AppText } from '../base/AppText';
 import { Fill, Row } from '../layout/Row';
 
 const CHART_HEIGHT = 140;
-/** Centers the outer grid lines on their labels, and leaves room for the marker. */
+/** Centers the outer grid lines on their labels, and reserves space for the marker. */
 const PLOT_INSET = typography.helper.lineHeight / 2;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 

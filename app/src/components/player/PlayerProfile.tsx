@@ -22,7 +22,7 @@ import { QueryFallback } from '../feedback/QueryFallback';
 import { ScrollScreen } from '../layout/ScrollScreen';
 
 /** The cards above the history load separately. Anchoring a history row would scroll them away. */
-const VISIBLE_CONTENT_POSITION = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 function ProfileList({ player }: { player: RatedPlayer }): ReactElement {
   const { team, viewer } = useCurrentTeam();
@@ -34,7 +34,7 @@ function ProfileList({ player }: { player: RatedPlayer }): ReactElement {
       posts={history}
       emptyCard={<EmptyCard icon="history" title={getText('profile.historyEmpty')} />}
       renderPost={(post, openMenu) => <AwardHistoryItem post={post} onOpenMenu={openMenu} />}
-      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       ListHeaderComponent={
         <View style={styles.header}>
           {isOwnProfile ? <ShareableOvrCard player={player} /> : <OvrCard player={player} />}

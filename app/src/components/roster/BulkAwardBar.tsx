@@ -38,7 +38,7 @@ export function BulkAwardBar({
   const hiddenCount = count - filterPlayersByIds(visiblePlayers, membershipIds).length;
 
   const submitAward = useAwardSubmission(mode.resetMode);
-  const submit = useAction(async () => {
+  const submitAction = useAction(async () => {
     if (preset) await submitAward({ ...getPresetContent(preset), membershipIds });
   });
 
@@ -64,8 +64,8 @@ export function BulkAwardBar({
           icon={preset.isPublic ? undefined : 'lock'}
           label={getText('roster.awardSelection', { preset: formatPreset(preset), count })}
           isDisabled={count === 0}
-          isLoading={submit.isPending}
-          onPress={submit.run}
+          isLoading={submitAction.isPending}
+          onPress={submitAction.run}
         />
       ) : (
         <AppButton

@@ -24,7 +24,7 @@ export function RosterSearchBar({ filter, mode }: RosterSearchBarProps): ReactEl
   const { viewer } = useCurrentTeam();
   const { canAward, canAddPlayers } = useRosterPermissions();
 
-  /** A filtered group starts fully selected, which leaves only the absent to untick. */
+  /** A filtered group starts fully selected, so only absent players need deselecting. */
   function startSelection(): void {
     mode.setSelectedIds(filter.group ? listMembershipIds(filter.visiblePlayers) : []);
   }

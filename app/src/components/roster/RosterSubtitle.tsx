@@ -10,7 +10,7 @@ import { Row } from '../layout/Row';
 
 const ICON_SIZE = 14;
 
-export const APPEARANCE_BY_STATUS: Record<
+export const APPEARANCE_BY_AWARD_STATUS: Record<
   QuickAwardState['status'],
   { icon: IconName; tint: Tint }
 > = {
@@ -63,7 +63,7 @@ interface StatusSubtitleProps {
 }
 
 export function StatusSubtitle({ quickAward, awardedCount }: StatusSubtitleProps): ReactElement {
-  const { icon, tint } = APPEARANCE_BY_STATUS[quickAward.state.status];
+  const { icon, tint } = APPEARANCE_BY_AWARD_STATUS[quickAward.state.status];
   return (
     <Row gap={spacing.xs}>
       <AppIcon name={icon} size={ICON_SIZE} color={tint.text} />

@@ -23,7 +23,7 @@ export function RegenerateCodeButton({
   const [isConfirming, setIsConfirming] = useState(false);
 
   // Retry repeats `currentCode`, so it does not replace the code that a lost reply created.
-  const regenerate = useAction(async (currentCode: string) => {
+  const regenerateAction = useAction(async (currentCode: string) => {
     setIsConfirming(false);
     await regenerateCodes({ teamId, codeType, currentCode });
     showToast({ message: getText(`codes.regenerate.done.${codeType}`) });
@@ -35,7 +35,7 @@ export function RegenerateCodeButton({
         variant={variant}
         icon="refresh"
         label={getText(`codes.regenerate.label.${codeType}`)}
-        isLoading={regenerate.isPending}
+        isLoading={regenerateAction.isPending}
         isDisabled={isOffline}
         onPress={() => setIsConfirming(true)}
       />
@@ -45,7 +45,7 @@ export function RegenerateCodeButton({
           message={getText('codes.regenerate.message')}
           confirmLabel={getText('codes.regenerate.confirm')}
           isDestructive
-          onConfirm={() => regenerate.run(code)}
+          onConfirm={() => regenerateAction.run(code)}
           onCancel={() => setIsConfirming(false)}
         />
       )}

@@ -10,7 +10,7 @@ interface TeamLogoProps {
   teamName: string;
   logoUrl: string | null;
   size: number;
-  /** The color of the initials that stand in for a missing logo. */
+  /** The color of the initials that replace a missing logo. */
   textColor: string;
 }
 

@@ -32,8 +32,8 @@ export function AwardPointsScreen({ route }: ScreenProps<'AwardPoints'>): ReactE
     form.setValue('membershipIds', membershipIds, { shouldValidate: isSubmitted });
   }
 
-  const submit = useAction(() => {
-    // Leaves out a player who was removed while the form was open.
+  const submitAction = useAction(() => {
+    // Omits a player who was removed while the form was open.
     form.setValue('membershipIds', recipientIds);
     return form.handleSubmit(submitAward)();
   });
@@ -46,8 +46,8 @@ export function AwardPointsScreen({ route }: ScreenProps<'AwardPoints'>): ReactE
           <AwardSubmitButton
             recipientIds={recipientIds}
             label={getText('award.submit', { count: values.points })}
-            isLoading={submit.isPending}
-            onPress={submit.run}
+            isLoading={submitAction.isPending}
+            onPress={submitAction.run}
           />
         </>
       }

@@ -20,7 +20,7 @@ import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { useChangePresets, usePresets } from '../../stores/awards/usePresets';
 
-const AS_USER_INPUT = { shouldDirty: true, shouldTouch: true };
+const USER_INPUT_OPTIONS = { shouldDirty: true, shouldTouch: true };
 
 function createPreset(): Preset {
   return { id: randomUUID(), name: '', category: 'performance', points: 2, isPublic: true };
@@ -41,7 +41,7 @@ function PresetForm({ presets, presetId }: { presets: Preset[]; presetId?: strin
   function selectCategory(nextCategory: Category): void {
     const visibility = { isPublic, isSetByUser, hasText: name !== '' };
     form.setValue('isPublic', resolveVisibility(visibility, isPublicByDefault(nextCategory)));
-    form.setValue('category', nextCategory, AS_USER_INPUT);
+    form.setValue('category', nextCategory, USER_INPUT_OPTIONS);
   }
 
   return (
@@ -56,11 +56,11 @@ function PresetForm({ presets, presetId }: { presets: Preset[]; presetId?: strin
         <CategoryPicker value={category} onChange={selectCategory} />
         <PointsStepper
           points={points}
-          onChange={(value) => form.setValue('points', value, AS_USER_INPUT)}
+          onChange={(value) => form.setValue('points', value, USER_INPUT_OPTIONS)}
         />
         <VisibilitySwitch
           isPublic={isPublic}
-          onChange={(value) => form.setValue('isPublic', value, AS_USER_INPUT)}
+          onChange={(value) => form.setValue('isPublic', value, USER_INPUT_OPTIONS)}
         />
       </Card>
     </SettingsItemEditor>

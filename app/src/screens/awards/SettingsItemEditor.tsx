@@ -45,7 +45,7 @@ export function SettingsItemEditor<T extends SettingsItem>({
   const { maxCount } = SETTINGS_LISTS[listId];
   const otherItems = omitItem(items, initialItem.id);
   const isFull = otherItems.length >= maxCount;
-  const isNameTaken = hasItemNamed(otherItems, name);
+  const isDuplicateName = hasItemNamed(otherItems, name);
 
   async function commitChange(
     result: 'saved' | 'deleted',
@@ -56,12 +56,12 @@ export function SettingsItemEditor<T extends SettingsItem>({
     setIsFinished(true);
   }
 
-  const saving = useAction(
+  const saveAction = useAction(
     form.handleSubmit(async (item) => {
-      if (!isNameTaken) await commitChange('saved', (stored) => upsertItem(stored, item));
+      if (!isDuplicateName) await commitChange('saved', (stored) => upsertItem(stored, item));
     }),
   );
-  const deletion = useAction(() => {
+  const deleteAction = useAction(() => {
     setIsConfirmingDeletion(false);
     return commitChange('deleted', (stored) => omitItem(stored, initialItem.id));
   });
@@ -78,17 +78,17 @@ export function SettingsItemEditor<T extends SettingsItem>({
               <AppButton
                 variant="destructive"
                 label={getText(`${listId}.delete`)}
-                isDisabled={saving.isPending}
-                isLoading={deletion.isPending}
+                isDisabled={saveAction.isPending}
+                isLoading={deleteAction.isPending}
                 onPress={() => setIsConfirmingDeletion(true)}
               />
             )}
             <Fill>
               <AppButton
                 label={getText(`${listId}.save`)}
-                isDisabled={isFull || isNameTaken || deletion.isPending}
-                isLoading={saving.isPending}
-                onPress={saving.run}
+                isDisabled={isFull || isDuplicateName || deleteAction.isPending}
+                isLoading={saveAction.isPending}
+                onPress={saveAction.run}
               />
             </Fill>
           </Row>
@@ -96,13 +96,13 @@ export function SettingsItemEditor<T extends SettingsItem>({
       }
     >
       <Card>
-        <FieldFrame errorText={isNameTaken ? getText(`${listId}.nameTaken`) : undefined}>
+        <FieldFrame errorText={isDuplicateName ? getText(`${listId}.nameTaken`) : undefined}>
           <FormTextField
             control={form.control}
             name={'name' as FieldPath<T>}
             label={getText(`${listId}.name`)}
             placeholder={getText(`${listId}.namePlaceholder`)}
-            helperText={isNameTaken ? undefined : getText(`${listId}.nameHelper`)}
+            helperText={isDuplicateName ? undefined : getText(`${listId}.nameHelper`)}
           />
         </FieldFrame>
       </Card>
@@ -113,7 +113,7 @@ export function SettingsItemEditor<T extends SettingsItem>({
           message={getText(`${listId}.deleteMessage`)}
           confirmLabel={getText('common.delete')}
           isDestructive
-          onConfirm={deletion.run}
+          onConfirm={deleteAction.run}
           onCancel={() => setIsConfirmingDeletion(false)}
         />
       )}

@@ -77,7 +77,7 @@ export function ClaimRequestsScreen({ navigation }: ScreenProps<'ClaimRequests'>
   );
   const canAdmit = countOpenSlots(team, 'player') > 0;
 
-  const resolution = useAction(async (decisions: Decisions, successMessage: string) => {
+  const resolveAction = useAction(async (decisions: Decisions, successMessage: string) => {
     await resolveClaimRequests({ teamId: team.id, decisions });
     showToast({ message: successMessage });
   });
@@ -88,7 +88,7 @@ export function ClaimRequestsScreen({ navigation }: ScreenProps<'ClaimRequests'>
 
   function linkMatches(matches: ClaimMatch[]): void {
     closeDialog();
-    void resolution.run(
+    void resolveAction.run(
       matches.map(({ request: { userId }, player: { membershipId } }) => ({
         action: 'link',
         userId,
@@ -103,7 +103,7 @@ export function ClaimRequestsScreen({ navigation }: ScreenProps<'ClaimRequests'>
     { userId, displayName }: ClaimRequest,
   ): void {
     closeDialog();
-    void resolution.run(
+    void resolveAction.run(
       [{ action, userId }],
       getText(`claimRequests.${action}.success`, { name: displayName }),
     );
@@ -148,7 +148,7 @@ export function ClaimRequestsScreen({ navigation }: ScreenProps<'ClaimRequests'>
             suggestedPlayer={suggestion.player}
             canPick={unclaimedPlayers.length > 0}
             canAdmit={canAdmit}
-            isDisabled={resolution.isPending}
+            isDisabled={resolveAction.isPending}
             onCommand={(command) => handleCommand(command, suggestion)}
           />
         )}
@@ -158,7 +158,7 @@ export function ClaimRequestsScreen({ navigation }: ScreenProps<'ClaimRequests'>
           <AppButton
             icon="check-all"
             label={getText('claimRequests.confirmAll.open', { count: suggestedMatches.length })}
-            isLoading={resolution.isPending}
+            isLoading={resolveAction.isPending}
             onPress={() => setDialog({ type: 'confirmAll', matches: suggestedMatches })}
           />
         </ScreenFooter>

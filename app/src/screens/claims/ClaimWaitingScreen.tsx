@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { AppButton } from '../../components/base/AppButton';
-import { CLAIM_STATUS_STYLES } from '../../components/claims/OwnClaimLinks';
+import { APPEARANCE_BY_CLAIM_STATUS } from '../../components/claims/OwnClaimLinks';
 import { EmptyCard } from '../../components/feedback/EmptyCard';
 import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { Card } from '../../components/layout/Card';
@@ -30,7 +30,7 @@ export function ClaimWaitingScreen({
   const [hasLoadedRequest, setHasLoadedRequest] = useState(false);
   if (request && !hasLoadedRequest) setHasLoadedRequest(true);
 
-  const withdrawal = useAction(async () => {
+  const withdrawAction = useAction(async () => {
     await leaveTeam({ teamId });
     if (navigation.isFocused()) navigation.goBack();
   });
@@ -45,7 +45,7 @@ export function ClaimWaitingScreen({
   if (!request) {
     return (
       <ScrollScreen>
-        {hasLoadedRequest && !withdrawal.isPending ? (
+        {hasLoadedRequest && !withdrawAction.isPending ? (
           <EmptyCard
             icon="account-off-outline"
             title={getText('claimWaiting.closed.title')}
@@ -67,13 +67,13 @@ export function ClaimWaitingScreen({
         <AppButton
           variant={isDeclined ? 'secondary' : 'destructive'}
           label={getText(`claimWaiting.${request.status}.withdraw`)}
-          isLoading={withdrawal.isPending}
-          onPress={isDeclined ? withdrawal.run : () => setIsConfirming(true)}
+          isLoading={withdrawAction.isPending}
+          onPress={isDeclined ? withdrawAction.run : () => setIsConfirming(true)}
         />
       }
     >
       <EmptyCard
-        {...CLAIM_STATUS_STYLES[request.status]}
+        {...APPEARANCE_BY_CLAIM_STATUS[request.status]}
         title={getText(`claimWaiting.${request.status}.title`)}
         message={getText(`claimWaiting.${request.status}.message`)}
       >
@@ -90,7 +90,7 @@ export function ClaimWaitingScreen({
           isDestructive
           onConfirm={() => {
             setIsConfirming(false);
-            void withdrawal.run();
+            void withdrawAction.run();
           }}
           onCancel={() => setIsConfirming(false)}
         />

@@ -20,9 +20,9 @@ export function LeaderboardsScreen(): ReactElement {
   const leaderboard = useLeaderboard(leaderboardId);
   const entries = leaderboard.data ?? [];
   const metric = METRIC_BY_LEADERBOARD_ID[leaderboardId];
-  // A player can be in several groups, so that board lists every group and pins none.
-  const isPlayerBoard = leaderboardId !== 'groups';
-  const rowLimit = isPlayerBoard ? LEADERBOARD_ROW_COUNT : entries.length;
+  // A player can be in several groups, so that leaderboard lists every group and pins none.
+  const isPlayerLeaderboard = leaderboardId !== 'groups';
+  const rowLimit = isPlayerLeaderboard ? LEADERBOARD_ROW_COUNT : entries.length;
 
   return (
     <>
@@ -37,7 +37,7 @@ export function LeaderboardsScreen(): ReactElement {
           <LeaderboardItem key={entry.id} entry={entry} metric={metric} />
         ))}
       </ScrollView>
-      {isPlayerBoard && entries.length > 0 && !isStaffRole(viewer.role) && (
+      {isPlayerLeaderboard && entries.length > 0 && !isStaffRole(viewer.role) && (
         <PinnedEntry entry={entries.find((entry) => entry.includesViewer)} metric={metric} />
       )}
     </>

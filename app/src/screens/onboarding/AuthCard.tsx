@@ -38,7 +38,7 @@ const SCHEMA_BY_MODE: Record<AuthMode, v.GenericSchema<AuthValues>> = {
   }),
 };
 
-/** One card for sign-in, sign-up and password reset. What was typed survives a change of mode. */
+/** One card for sign-in, sign-up and password reset. Input is kept when `mode` changes. */
 export function AuthCard(): ReactElement {
   const { links } = useServices();
   const authRequests = useAuthRequests();
@@ -50,7 +50,7 @@ export function AuthCard(): ReactElement {
     defaultValues: { email: '', password: '', isAgeConfirmed: false },
   });
 
-  const submit = useAction(
+  const submitAction = useAction(
     handleSubmit(async (values) => {
       setOutcome(null);
       await authRequests[mode](values);
@@ -83,7 +83,9 @@ export function AuthCard(): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType={mode === 'resetPassword' ? 'send' : 'next'}
-        onSubmitEditing={() => (mode === 'resetPassword' ? submit.run() : setFocus('password'))}
+        onSubmitEditing={() =>
+          mode === 'resetPassword' ? submitAction.run() : setFocus('password')
+        }
       />
       {mode !== 'resetPassword' && (
         <FormTextField
@@ -100,7 +102,7 @@ export function AuthCard(): ReactElement {
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="go"
-          onSubmitEditing={() => submit.run()}
+          onSubmitEditing={() => submitAction.run()}
           right={
             <TextInput.Icon
               icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
@@ -133,8 +135,8 @@ export function AuthCard(): ReactElement {
       )}
       <AppButton
         label={getText(outcome === 'timeout' ? 'common.retry' : `welcome.${mode}.submit`)}
-        isLoading={submit.isPending}
-        onPress={submit.run}
+        isLoading={submitAction.isPending}
+        onPress={submitAction.run}
       />
       <View>
         {mode === 'signIn' && (

@@ -44,7 +44,7 @@ export function CreateTeamScreen(): ReactElement {
     defaultValues,
   });
 
-  const submit = useAction(
+  const submitAction = useAction(
     handleSubmit(async (values) => {
       const { teamId } = await createTeam(values);
       openTeam(teamId, 'created');
@@ -56,8 +56,8 @@ export function CreateTeamScreen(): ReactElement {
       footer={
         <AppButton
           label={getText('createTeam.submit')}
-          isLoading={submit.isPending}
-          onPress={submit.run}
+          isLoading={submitAction.isPending}
+          onPress={submitAction.run}
         />
       }
     >

@@ -21,7 +21,7 @@ import { getText } from '../../translations';
 const JOIN_ROLES = ['player', ...STAFF_ROLES] as const;
 
 /** The refusals that show beside the code field. */
-const CODE_ERRORS: readonly ErrorCode[] = [
+const CODE_FIELD_ERROR_CODES: readonly ErrorCode[] = [
   'codeNotFound',
   'tooManyAttempts',
   'staffRoleRequired',
@@ -58,7 +58,7 @@ export function JoinTeamScreen({ navigation, route }: ScreenProps<'JoinTeam'>): 
     if (linkedCode !== undefined) resetField('code', { defaultValue: linkedCode });
   }, [linkedCode, resetField]);
 
-  const submit = useAction(
+  const submitAction = useAction(
     handleSubmit(async ({ role, ...values }) => {
       const { teamId, membershipId } = await joinTeam({
         ...values,
@@ -68,7 +68,7 @@ export function JoinTeamScreen({ navigation, route }: ScreenProps<'JoinTeam'>): 
       else openTeam(teamId, 'joined');
     }),
     (errorCode) => {
-      const isCodeError = CODE_ERRORS.includes(errorCode);
+      const isCodeError = CODE_FIELD_ERROR_CODES.includes(errorCode);
       if (isCodeError) setError('code', { message: errorCode });
       return isCodeError;
     },
@@ -88,8 +88,8 @@ export function JoinTeamScreen({ navigation, route }: ScreenProps<'JoinTeam'>): 
       footer={
         <AppButton
           label={getText('joinTeam.submit')}
-          isLoading={submit.isPending}
-          onPress={submit.run}
+          isLoading={submitAction.isPending}
+          onPress={submitAction.run}
         />
       }
     >

@@ -11,7 +11,7 @@ import type { LiveResult } from '../../stores/live/useLiveQuery';
 import { useSignOut } from '../../stores/session/useSignOut';
 import { getText } from '../../translations';
 
-/** Shows while the session is restored, and while `result` has nothing to draw Home from. */
+/** Shows while the session is restored, and while `result` has no data. */
 export function StartupScreen({ result }: { result?: LiveResult<unknown> }): ReactElement {
   const signOut = useSignOut();
   const isOffline = useIsOffline();

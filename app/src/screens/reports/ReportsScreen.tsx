@@ -21,7 +21,7 @@ import { useReportExport } from '../../stores/reports/useReportExport';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { getText } from '../../translations';
 
-const ICON_BY_REPORT_TYPE: Record<ReportType, { icon: IconName; tint: Tint }> = {
+const APPEARANCE_BY_REPORT_TYPE: Record<ReportType, { icon: IconName; tint: Tint }> = {
   handout: { icon: 'certificate-outline', tint: tints.warning },
   standings: { icon: 'table-large', tint: tints.success },
   awardLog: { icon: 'history', tint: tints.info },
@@ -71,7 +71,7 @@ export function ReportsScreen({ route }: ScreenProps<'Reports'>): ReactElement {
       {REPORT_TYPES.map((reportType) => (
         <IconHeaderCard
           key={reportType}
-          {...ICON_BY_REPORT_TYPE[reportType]}
+          {...APPEARANCE_BY_REPORT_TYPE[reportType]}
           title={getText(`reports.${reportType}.title`)}
           subtitle={getText(`reports.${reportType}.subtitle`)}
         >

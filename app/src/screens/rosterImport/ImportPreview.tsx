@@ -41,7 +41,7 @@ export function ImportPreview({ draft, onCancel, onImported }: ImportPreviewProp
   const openSlotCount = countOpenSlots(team, 'player');
   const excessCount = newRows.length - openSlotCount;
 
-  const submission = useAction(async () => {
+  const submitAction = useAction(async () => {
     const players = selectedRows.map(({ membershipId, player }) => ({ membershipId, ...player }));
     await importPlayers({ teamId: team.id, players });
     showToast({ message: getText('rosterImport.added', { count: players.length }) });
@@ -97,15 +97,15 @@ export function ImportPreview({ draft, onCancel, onImported }: ImportPreviewProp
           <AppButton
             variant="secondary"
             label={getText('rosterImport.changeList')}
-            isDisabled={submission.isPending}
+            isDisabled={submitAction.isPending}
             onPress={onCancel}
           />
           <Fill>
             <AppButton
               label={getText('rosterImport.submit', { count: selectedRows.length })}
-              isLoading={submission.isPending}
+              isLoading={submitAction.isPending}
               isDisabled={selectedRows.length === 0 || excessCount > 0}
-              onPress={submission.run}
+              onPress={submitAction.run}
             />
           </Fill>
         </Row>

@@ -36,7 +36,7 @@ function ErrorGroupCard({ errorCode, rowCount, rowRanges }: RosterErrorGroup): R
   );
 }
 
-/** Says what was read, and lists the bad rows by cause. */
+/** Shows the source of `draft`, and its invalid rows by error code. */
 export function ImportSummary({ draft }: { draft: ImportDraft }): ReactElement {
   const { fileName, sheetName, rows, errorGroups } = draft;
   const duplicateCount = rows.filter((row) => row.duplicate).length;

@@ -42,7 +42,7 @@ export function ManualSource({ form }: ManualSourceProps): ReactElement {
   // A retry keeps its id. Edited details get a new one, since the server skips an id that exists.
   const idsByDetailsRef = useRef(new Map<string, string>());
 
-  const submission = useAction(async (player: PlayerDetails) => {
+  const submitAction = useAction(async (player: PlayerDetails) => {
     const detailsKey = JSON.stringify(player);
     const membershipId = idsByDetailsRef.current.get(detailsKey) ?? randomUUID();
     idsByDetailsRef.current.set(detailsKey, membershipId);
@@ -55,7 +55,7 @@ export function ManualSource({ form }: ManualSourceProps): ReactElement {
   function addUnlessDuplicate(player: PlayerDetails): void {
     const [duplicate] = findLikelyDuplicates([player], listActivePlayers(team));
     if (duplicate) setWarning({ player, duplicate });
-    else void submission.run(player);
+    else void submitAction.run(player);
   }
 
   return (
@@ -63,7 +63,7 @@ export function ManualSource({ form }: ManualSourceProps): ReactElement {
       footer={
         <AppButton
           label={getText('rosterImport.manual.submit')}
-          isLoading={submission.isPending}
+          isLoading={submitAction.isPending}
           onPress={form.handleSubmit(addUnlessDuplicate)}
         />
       }
@@ -79,7 +79,7 @@ export function ManualSource({ form }: ManualSourceProps): ReactElement {
           confirmLabel={getText('rosterImport.manual.addAnyway')}
           onConfirm={() => {
             setWarning(null);
-            void submission.run(warning.player);
+            void submitAction.run(warning.player);
           }}
           onCancel={() => setWarning(null)}
         />

@@ -29,7 +29,7 @@ export function ScoringSettingsScreen(): ReactElement {
     settings.ratingScale !== team.ratingScale ||
     settings.noSchoolDates.join() !== team.noSchoolDates.join();
 
-  const submission = useAction(async (confirmedEdits: Edits) => {
+  const submitAction = useAction(async (confirmedEdits: Edits) => {
     // Retry after a further edit must not grant badges that no preview showed.
     if (activeSeason && confirmedEdits !== edits) {
       setStep('previewing');
@@ -42,7 +42,7 @@ export function ScoringSettingsScreen(): ReactElement {
 
   function saveSettings(): void {
     setStep('editing');
-    void submission.run(edits);
+    void submitAction.run(edits);
   }
 
   return (
@@ -51,7 +51,7 @@ export function ScoringSettingsScreen(): ReactElement {
         // Enabled without changes too: saving again completes an interrupted recompute.
         <AppButton
           label={getText(activeSeason ? 'scoringSettings.review' : 'common.save')}
-          isLoading={submission.isPending}
+          isLoading={submitAction.isPending}
           onPress={activeSeason ? () => setStep('previewing') : saveSettings}
         />
       }

@@ -32,7 +32,7 @@ function DeleteAccountForm(): ReactElement {
     resolver: valibotResolver(confirmationSchema),
     defaultValues: { password: '' },
   });
-  const submit = useAction(
+  const submitAction = useAction(
     handleSubmit(async ({ password }) => {
       await verifyPassword(password);
       await startDeletion({ target: 'account' });
@@ -50,8 +50,8 @@ function DeleteAccountForm(): ReactElement {
         <AppButton
           variant="destructive"
           label={getText('deleteAccount.submit')}
-          isLoading={submit.isPending}
-          onPress={submit.run}
+          isLoading={submitAction.isPending}
+          onPress={submitAction.run}
         />
       }
     >

@@ -18,7 +18,7 @@ export function TeamCodesScreen({ navigation, route }: ScreenProps<'TeamCodes'>)
   const { team, viewer } = useCurrentTeam();
   const isHeadCoach = isHeadCoachRole(viewer.role);
   const isNewTeam = route.params?.isNewTeam ?? false;
-  // The phone may still be mirrored to the projector after the large view closes.
+  // The device may still be mirrored to the projector after the large view closes.
   const [isStaffCodeHidden, setIsStaffCodeHidden] = useState(false);
 
   return (

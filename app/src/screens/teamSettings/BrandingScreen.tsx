@@ -31,7 +31,7 @@ export function BrandingScreen(): ReactElement {
   const { control, handleSubmit, formState } = useForm({
     resolver: valibotResolver(brandingFormSchema),
     mode: 'onTouched',
-    // An unedited field follows the team, so that Save keeps a change from another phone.
+    // An unedited field follows the team, so that Save keeps a change from another device.
     resetOptions: { keepDirtyValues: true },
     values: {
       name: team.name,

@@ -17,7 +17,7 @@ export function usePostReportGroups(): LiveResult<PostReportGroup[]> {
   return { ...result, data: result.data && groupPostReports(result.data) };
 }
 
-/** Says how many reported posts await the viewer. Undefined when there are none. */
+/** Formats the number of reported posts. Undefined when there are none. */
 export function usePostReportAlertText(): string | undefined {
   const count = usePostReportGroups().data?.length;
   return count ? getText('teamSettings.postReportCount', { count }) : undefined;

@@ -67,8 +67,8 @@ function createGroupEntry(
 }
 
 /**
- * Lists every ranked entry of one board. It subscribes to the sources of all boards, which costs
- * three more reads, so that one visit caches them all for offline use.
+ * Lists every ranked entry of one leaderboard. It subscribes to the sources of all leaderboards,
+ * which costs three more reads, so that one visit caches them all for offline use.
  */
 export function useLeaderboard(leaderboardId: LeaderboardId): LiveResult<LeaderboardEntry[]> {
   const { seasonKey, viewer } = useCurrentTeam();

@@ -8,7 +8,7 @@ const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 60_000;
 
 export interface LiveState<T> {
-  /** Undefined until the cache or the server has answered. */
+  /** Undefined until the cache or the server has returned a result. */
   data: T | undefined;
   errorCode: ErrorCode | null;
 }

@@ -14,7 +14,7 @@ const preferencesSchema = v.object({
   reminderTime: v.object({ hour: v.number(), minute: v.number() }),
 });
 
-/** One account's choices on this phone. */
+/** One account's choices on this device. */
 export type NotificationPreferences = v.InferOutput<typeof preferencesSchema>;
 export type TimeOfDay = NotificationPreferences['reminderTime'];
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
+import { updatePreferences } from './notificationPreferences';
 import { createDeviceToken, deleteDeviceTokens, updateDeviceToken } from '../../data/deviceTokens';
 import type { Stores } from '../storesContext';
 import { attemptRequest } from '../useAction';
-import { updatePreferences } from './notificationPreferences';
 
 function markTokenStale(stores: Stores, userId: string, tokenId: string): void {
   updatePreferences(stores, userId, ({ staleTokenIds }) => ({
@@ -41,7 +41,7 @@ export async function enableNotifications(stores: Stores, userId: string): Promi
     await createDeviceToken(firebase, { userId, tokenId }, { token, platform: Platform.OS });
     await push.setEnabled(true);
   } catch (error) {
-    // The write may have landed without a reply.
+    // The write may have succeeded without a reply.
     markTokenStale(stores, userId, tokenId);
     throw error;
   }
@@ -49,7 +49,7 @@ export async function enableNotifications(stores: Stores, userId: string): Promi
   return true;
 }
 
-/** Takes effect on the phone at once, also offline. Resolves after one attempt at the server. */
+/** Takes effect on the device at once, also offline. Resolves after one attempt at the server. */
 export async function disableNotifications(stores: Stores): Promise<void> {
   const preferences = stores.device.getState().notificationPreferences;
   if (preferences?.registration) {

@@ -6,7 +6,7 @@ import { getText } from '../../translations';
 
 const MONDAY_TO_FRIDAY = [2, 3, 4, 5, 6];
 
-/** Sunday evening, while the week's points are still on the Weekly board. */
+/** Sunday evening, while the week's points are still on the Weekly leaderboard. */
 const PLAYER_REMINDER_TIME = { weekday: 1, hour: 18, minute: 0 };
 
 interface ReminderOptions {

@@ -1,8 +1,8 @@
+import { loadPreferences, savePreferences } from './notificationPreferences';
+import { disablePushService, refreshRegistration, saveChangedToken } from './pushRegistration';
 import type { PushNotification } from '../../services/pushService';
 import { getText } from '../../translations';
 import type { Stores } from '../storesContext';
-import { loadPreferences, savePreferences } from './notificationPreferences';
-import { disablePushService, refreshRegistration, saveChangedToken } from './pushRegistration';
 
 /** Stops notifications when their account is no longer signed in, whatever the reason. */
 function discardOrphanedPreferences(stores: Stores): void {
@@ -29,7 +29,9 @@ function showNotification(stores: Stores, notification: PushNotification): void 
   });
 }
 
-/** Handles notifications and keeps the device token current, until the result is called. */
+/**
+ * Handles notifications and keeps the device token current, until the returned function is called.
+ */
 export function syncNotifications(stores: Stores): () => void {
   const { session, device, services } = stores;
   void loadPreferences(stores).then(() => {

@@ -27,7 +27,7 @@ export function useNotificationControls(): NotificationControls {
   const preferences = useStore(stores.device, (state) => state.notificationPreferences);
   const [failure, setFailure] = useState<NotificationControls['failure']>(null);
 
-  const enable = useAction(
+  const enableAction = useAction(
     async () => {
       if (userId && !(await enableNotifications(stores, userId))) setFailure('refused');
     },
@@ -39,12 +39,12 @@ export function useNotificationControls(): NotificationControls {
 
   return {
     isEnabled: Boolean(preferences?.registration),
-    isEnabling: enable.isPending,
+    isEnabling: enableAction.isPending,
     failure,
     reminderTime: preferences?.reminderTime ?? DEFAULT_REMINDER_TIME,
     setEnabled(isEnabled) {
       setFailure(null);
-      void (isEnabled ? enable.run() : disableNotifications(stores));
+      void (isEnabled ? enableAction.run() : disableNotifications(stores));
     },
     setReminderTime(reminderTime) {
       if (userId) updatePreferences(stores, userId, () => ({ reminderTime }));

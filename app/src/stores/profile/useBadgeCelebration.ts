@@ -22,8 +22,8 @@ interface PendingCelebration {
 }
 
 /**
- * Returns a badge of the viewer's in the newest season that this phone has not celebrated, or null.
- * Sign-out erases the cache, so the badges that exist at sign-in count as celebrated.
+ * Returns a badge of the viewer's in the newest season that this device has not celebrated, or
+ * null. Sign-out erases the cache, so the badges that exist at sign-in count as celebrated.
  */
 export function useBadgeCelebration(): PendingCelebration | null {
   const userId = useUserId();

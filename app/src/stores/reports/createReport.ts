@@ -5,7 +5,7 @@ import type { LoadOptions } from '../../data/pagedLoader';
 import { loadHandoutRecords, loadSeasonAwards, loadSeasonStats } from '../../data/reports';
 import { buildAwardLogCsv, buildStandingsCsv } from '../../reports/csvReports';
 import { buildHandoutHtml } from '../../reports/handoutHtml';
-import type { FileSource } from '../../services/sharedFiles';
+import type { ShareableFile } from '../../services/sharedFiles';
 import { getText } from '../../translations';
 
 export const REPORT_TYPES = ['handout', 'standings', 'awardLog'] as const;
@@ -41,7 +41,7 @@ export async function createReport(
   db: FirebaseHandles['db'],
   request: ReportRequest,
   options: LoadOptions,
-): Promise<FileSource> {
+): Promise<ShareableFile> {
   const { team, season, membershipId } = request.scope;
   const player = membershipId === null ? null : findMember(team, membershipId);
   const title = getText(`reports.${request.reportType}.title`);

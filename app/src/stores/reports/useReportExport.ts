@@ -1,12 +1,12 @@
 import type { ReportScope } from '@varsity99/core';
 import { useEffect, useRef, useState } from 'react';
 
+import { createReport, type ReportType } from './createReport';
+import { useShareFile } from './useShareFile';
 import type { LoadProgress } from '../../data/pagedLoader';
 import { useServices } from '../storesContext';
 import { useCurrentTeam } from '../team/currentTeam';
 import { useAction, type Action } from '../useAction';
-import { createReport, type ReportType } from './createReport';
-import { useShareFile } from './useShareFile';
 
 export interface ExportStatus {
   reportType: ReportType;
@@ -15,7 +15,7 @@ export interface ExportStatus {
 }
 
 interface ReportExport extends Action<[ReportType]> {
-  /** Null once the file is written or the export is cancelled, even while `isPending`. */
+  /** Null once the file is written or the export is canceled, even while `isPending`. */
   status: ExportStatus | null;
   cancel: () => void;
 }

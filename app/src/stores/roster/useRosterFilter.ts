@@ -1,7 +1,7 @@
 import {
   filterPlayersByIds,
-  orderByOvr,
   searchPlayers,
+  sortByOvr,
   type PlayerGroup,
   type RatedPlayer,
 } from '@varsity99/core';
@@ -36,7 +36,7 @@ export function useRosterFilter(players: RatedPlayer[], isOrderFrozen: boolean):
   const matches = searchPlayers(groupPlayers, searchText);
 
   return {
-    visiblePlayers: sortKey === 'ovr' ? orderByOvr(matches, snapshot ?? players) : matches,
+    visiblePlayers: sortKey === 'ovr' ? sortByOvr(matches, snapshot ?? players) : matches,
     searchText,
     groups,
     group,

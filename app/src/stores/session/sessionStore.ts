@@ -26,7 +26,7 @@ interface AccountSession {
 }
 
 export interface SessionState extends AccountSession {
-  /** True until the saved session or Auth has said who is signed in. */
+  /** True until the saved session or Auth has determined `account`. */
   isRestoring: boolean;
   /** The code of an invitation link, kept across sign-up until Join Team shows it. */
   pendingJoinCode: string | null;

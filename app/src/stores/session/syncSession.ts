@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 
+import { SIGNED_OUT_SESSION, type SessionState } from './sessionStore';
 import { signOutAccount, watchAccount, type Account } from '../../data/auth';
 import { readDeviceValue, writeDeviceValue } from '../../data/deviceStorage';
 import { eraseCache, readCache, writeCache } from '../../data/offlineCache';
 import { deleteSharedFiles } from '../../services/sharedFiles';
 import type { Stores } from '../storesContext';
-import { SIGNED_OUT_SESSION, type SessionState } from './sessionStore';
 
 const SESSION_CACHE_KEY = 'session';
 
@@ -81,8 +81,8 @@ export async function endSession(stores: Stores): Promise<void> {
 }
 
 /**
- * Restores the saved session, then follows Auth until the result is called. Auth can take a minute
- * to answer on a bad connection, so Home does not wait for it.
+ * Restores the saved session, then follows Auth until the returned function is called. Auth can
+ * take a minute to answer on a bad connection, so Home does not wait for it.
  */
 export function syncSession(stores: Stores): () => void {
   const { session, services } = stores;

@@ -66,7 +66,7 @@ function openGainedTeam(
   session.setState({ lostTeam: null });
 }
 
-/** Keeps the open team in step with the user's memberships. Yields its id, or null for no team. */
+/** Keeps the open team in sync with the user's memberships. Yields its id, or null for no team. */
 export function useTeamSelection(userId: string): LiveResult<string | null> {
   const stores = useStores();
   const teamId = useSession((session) => session.teamId);
