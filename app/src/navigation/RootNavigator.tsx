@@ -9,19 +9,19 @@ import type { ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { renderAccountScreens } from './accountScreens';
+import { AppHeader } from './AppHeader';
 import { renderCoachScreens } from './coachScreens';
+import { ExternalNavigation } from './ExternalNavigation';
+import { renderHeadCoachScreens } from './headCoachScreens';
+import { renderMemberScreens } from './memberScreens';
 import { RootStack } from './routes';
+import { renderStaffScreens } from './staffScreens';
 import { colors } from '../../theme';
 import { TeamLossDialog } from '../modals/TeamLossDialog';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import type { TeamEntry } from '../stores/session/sessionStore';
 import { useSession } from '../stores/session/useSession';
 import { useOptionalTeam } from '../stores/team/currentTeam';
-import { AppHeader } from './AppHeader';
-import { ExternalNavigation } from './ExternalNavigation';
-import { renderHeadCoachScreens } from './headCoachScreens';
-import { renderMemberScreens } from './memberScreens';
-import { renderStaffScreens } from './staffScreens';
 
 const NAVIGATION_THEME: Theme = {
   ...DefaultTheme,
