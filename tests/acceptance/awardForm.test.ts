@@ -6,7 +6,7 @@ import { fillField, openTab, setSwitch, tapControl } from './support/gestures';
 import { launchIntoTab } from './support/navigation';
 import { backend } from './support/phone';
 import { listAwards } from '../support/awardFixtures';
-import { writeStats } from '../support/competitionFixtures';
+import { writeStats } from '../support/statsFixtures';
 
 let team;
 let player;

@@ -5,7 +5,7 @@ import {
   addLedgerAwards,
   createGoldCardAwards,
   createStreakAwards,
-} from '../support/competitionFixtures';
+} from '../support/statsFixtures';
 import { addMember, createTestTeam } from '../support/teamFixtures';
 import { openTab, tapControl } from './support/gestures';
 import { launchIntoTab } from './support/navigation';

@@ -10,8 +10,8 @@ import { fillField, tapControl } from './support/gestures';
 import { launchIntoTab } from './support/navigation';
 import { backend } from './support/phone';
 import { listRecipientIds } from '../support/awardFixtures';
-import { writeStats } from '../support/competitionFixtures';
 import { createGroup, writeSettingsList } from '../support/settingsFixtures';
+import { writeStats } from '../support/statsFixtures';
 
 let team;
 let varsityPlayers;

@@ -3,8 +3,8 @@ import { getSeasonPath } from '@varsity99/core';
 
 import { getCollection } from '../../functions/src/common/collections';
 import { listPosts } from '../support/awardFixtures';
-import { addLedgerAwards, createStreakAwards } from '../support/competitionFixtures';
 import { closeSeason } from '../support/seasonFixtures';
+import { addLedgerAwards, createStreakAwards } from '../support/statsFixtures';
 import { addMember, createTestTeam } from '../support/teamFixtures';
 import { tapControl } from './support/gestures';
 import { backend, launchApp } from './support/phone';

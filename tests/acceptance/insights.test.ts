@@ -17,7 +17,7 @@ import { tapControl } from './support/gestures';
 import { launchIntoTab } from './support/navigation';
 import { backend } from './support/phone';
 import { waitForSharedFile } from './support/shareSheet';
-import { writeStats } from '../support/competitionFixtures';
+import { writeStats } from '../support/statsFixtures';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));

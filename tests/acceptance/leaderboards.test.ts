@@ -2,8 +2,8 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { getTeamDate, getWeekStartDate, shiftDate } from '@varsity99/core';
 
 import { storeSeasonLeaderboards } from '../../functions/src/leaderboards/storeSeasonLeaderboards';
-import { addLedgerAwards } from '../support/competitionFixtures';
 import { createScoredAward, parseInstant } from '../support/scoringFixtures';
+import { addLedgerAwards } from '../support/statsFixtures';
 import {
   addMember,
   addUnclaimedPlayers,

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { addLedgerAwards } from '../support/competitionFixtures';
 import { writePosts } from '../support/postFixtures';
 import { createScoredAward } from '../support/scoringFixtures';
 import { closeSeason } from '../support/seasonFixtures';
+import { addLedgerAwards } from '../support/statsFixtures';
 import { addMember, createTestTeam } from '../support/teamFixtures';
 import { tapControl } from './support/gestures';
 import { launchIntoTab } from './support/navigation';

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getDocs, onSnapshot } from 'firebase/firestore';
 import { View } from 'react-native';
 
-import { addLedgerAwards, createStreakAwards } from '../support/competitionFixtures';
+import { addLedgerAwards, createStreakAwards } from '../support/statsFixtures';
 import { addMember, createTestTeam } from '../support/teamFixtures';
 import { openTab } from './support/gestures';
 import { backend, launchApp } from './support/phone';

@@ -8,8 +8,8 @@ import { fillField, openTab, tapControl } from './support/gestures';
 import { launchIntoTab } from './support/navigation';
 import { backend } from './support/phone';
 import { listAwards, listRecipientIds } from '../support/awardFixtures';
-import { writeStats } from '../support/competitionFixtures';
 import { readSettingsList, writeSettingsList } from '../support/settingsFixtures';
+import { writeStats } from '../support/statsFixtures';
 
 // The real functions run, unless a test delays or fails one call.
 jest.mock('../../app/src/data/awards', () => ({
@@ -121,6 +121,20 @@ test('a failed award can be retried after its row is filtered out and the preset
       { playerMembershipId: players[0].membershipId, note: 'Morning lift' },
     ]),
   );
+});
+
+test('a second tap on a row whose reply was lost does not award twice', async () => {
+  saveAwardBatch.mockImplementationOnce(async (...args) => {
+    await actualAwards.saveAwardBatch(...args);
+    throw new RequestError('timeout');
+  });
+  await armPreset();
+  await tapPlayer(players[0]);
+  await screen.findByText('1 award not confirmed');
+  await tapPlayer(players[0]);
+
+  await waitForAwardedRows(1);
+  expect(await listAwards(backend, team)).toHaveLength(1);
 });
 
 test('a tap that fails while another tab is open shows a toast', async () => {

@@ -1,5 +1,6 @@
 import { disableNetwork } from 'firebase/firestore';
 
+import { reconnectListeners } from '../../app/src/data/liveQuery';
 import { loadHandoutRecords, loadSeasonAwards } from '../../app/src/data/reports';
 import { writeAwards } from '../support/awardFixtures';
 import { addUnclaimedPlayers, createTestTeam } from '../support/teamFixtures';
@@ -56,6 +57,13 @@ test('rejects when aborted after the first page', async () => {
 test('rejects, with no partial result, when the connection drops after the first page', async () => {
   const result = loadAwards(({ loadedCount }) => loadedCount > 0 && disableNetwork(db));
   await expect(result).rejects.toMatchObject({ code: 'unavailable' });
+});
+
+test('a reconnect during a page request does not end the load', async () => {
+  const awards = await loadAwards(({ loadedCount }) => {
+    if (loadedCount === PAGE_SIZE) queueMicrotask(() => reconnectListeners(db));
+  });
+  expect(awards).toHaveLength(AWARD_COUNT);
 });
 
 test('downloads no private award for the PDF', async () => {

@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { OvrValue } from '../../app/src/components/player/OvrValue';
 import { writeAwards } from '../support/awardFixtures';
-import { writeStats } from '../support/competitionFixtures';
 import { closeSeason } from '../support/seasonFixtures';
+import { writeStats } from '../support/statsFixtures';
 import { addMember, addUnclaimedPlayers, createTestTeam } from '../support/teamFixtures';
 import { fillField, tapControl } from './support/gestures';
 import { launchIntoTab } from './support/navigation';

@@ -17,7 +17,7 @@ import {
 import { tapControl, tapControls } from './support/gestures';
 import { setUpNetwork } from './support/network';
 import { backend } from './support/phone';
-import { addLedgerAwards } from '../support/competitionFixtures';
+import { addLedgerAwards } from '../support/statsFixtures';
 
 const FIXTURE_MONTH = format(addMonths(new Date(), -1), 'yyyy-MM');
 const WEEKDAYS = listDates({

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { giveAwards } from '../support/awardFixtures';
 import { closeSeason, readSeason, startNextSeason } from '../support/seasonFixtures';
-import { addMember, createTestTeam } from '../support/teamFixtures';
+import { addMember, createTestTeam, markRemoved } from '../support/teamFixtures';
 import { expectText } from './support/assertions';
 import { fillField, openTab, tapControl } from './support/gestures';
 import { launchIntoSettings } from './support/navigation';
@@ -55,4 +55,13 @@ test('a player browses a closed season, graduates included, and returns', async 
 
   await tapControl('Back to current');
   expect(await screen.findByLabelText(/^Alex Kim, OVR 0/)).toBeOnTheScreen();
+});
+
+test('a closed season has the profile of a player who was removed during it', async () => {
+  await markRemoved(backend, team, senior);
+  await closeSeason(backend, team, Date.now());
+  await launchApp({ account: team.head });
+  await tapControl(/^Sam Ortiz/);
+
+  expect(await screen.findByLabelText('Performance 9')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { addLedgerAwards, createStreakAwards } from '../support/competitionFixtures';
+import { addLedgerAwards, createStreakAwards } from '../support/statsFixtures';
 import { addMember, createTestTeam } from '../support/teamFixtures';
 import { openTab } from './support/gestures';
 import { backend, launchApp } from './support/phone';

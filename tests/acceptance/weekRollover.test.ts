@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { addLedgerAwards } from '../support/competitionFixtures';
 import { createScoredAward } from '../support/scoringFixtures';
+import { addLedgerAwards } from '../support/statsFixtures';
 import { addMember, createTestTeam } from '../support/teamFixtures';
 import { tapControl } from './support/gestures';
 import { launchIntoTab } from './support/navigation';

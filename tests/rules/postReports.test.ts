@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { REPORT_REASONS } from '@varsity99/core';
+import { POST_REPORT_REASONS } from '@varsity99/core';
 import { serverTimestamp } from 'firebase/firestore';
 
 import { createRulesFixture, MEMBERS, MEMBERSHIP_IDS, omitField, STAFF } from './rulesFixture';
@@ -50,7 +50,7 @@ test("allows reporting a closed season's post", async () => {
   await assertSucceeds(submitReport('player'));
 });
 
-test.each(REPORT_REASONS)('allows the reason %s', (reason) =>
+test.each(POST_REPORT_REASONS)('allows the reason %s', (reason) =>
   assertSucceeds(submitReport('player', { reason })),
 );
 

@@ -7,6 +7,7 @@ import {
   type Query,
 } from 'firebase/firestore';
 
+import { getErrorCode } from './errors';
 import { enforceTimeout } from './requests';
 
 /** The timeout applies to each page, so a page must be small enough for a weak connection. */
@@ -25,6 +26,14 @@ export interface LoadOptions {
 
 type PagedLoader = <T>(recordQuery: Query<T>) => Promise<T[]>;
 
+/** A return from the background reopens the connection, which rejects the pending read. */
+function sendWithOneRetry<T>(sendRequest: () => Promise<T>): Promise<T> {
+  return sendRequest().catch((error: unknown) => {
+    if (getErrorCode(error) === 'unreachable') return sendRequest();
+    throw error;
+  });
+}
+
 /** Rejects as soon as `signal` aborts. Firestore cannot cancel a read, so its result is ignored. */
 function sendAbortableRequest<T>(sendRequest: () => Promise<T>, signal: AbortSignal): Promise<T> {
   return new Promise((resolve, reject) => {
@@ -36,7 +45,7 @@ function sendAbortableRequest<T>(sendRequest: () => Promise<T>, signal: AbortSig
       return;
     }
     signal.addEventListener('abort', rejectAsAborted);
-    enforceTimeout(sendRequest())
+    enforceTimeout(sendWithOneRetry(sendRequest))
       .then(resolve, reject)
       .finally(() => signal.removeEventListener('abort', rejectAsAborted));
   });

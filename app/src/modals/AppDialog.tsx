@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { colors, cornerRadius, spacing } from '../../theme';
@@ -17,6 +17,9 @@ interface AppDialogProps {
 
 /** Shows while it is mounted. Its content has the stores and the team, but no navigation context. */
 export function AppDialog({ title, onDismiss, actions, children }: AppDialogProps): ReactElement {
+  // KeyboardAvoidingView does not avoid a keyboard that was open before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Portal>
       <KeyboardSafeOverlay>
@@ -24,6 +27,7 @@ export function AppDialog({ title, onDismiss, actions, children }: AppDialogProp
           visible
           onDismiss={onDismiss}
           overlayAccessibilityLabel={getText('common.dismissDialog')}
+          style={styles.frame}
           contentContainerStyle={styles.dialog}
         >
           <AppText variant="subheading" role="heading" style={styles.title}>
@@ -40,8 +44,10 @@ export function AppDialog({ title, onDismiss, actions, children }: AppDialogProp
 }
 
 const styles = StyleSheet.create({
+  frame: { paddingVertical: spacing.xl },
   dialog: {
-    maxHeight: '90%',
+    // On iOS, Paper resolves a smaller percentage against the dialog's own height, and clips it.
+    maxHeight: '100%',
     marginHorizontal: spacing.lg,
     backgroundColor: colors.surface,
     borderRadius: cornerRadius,

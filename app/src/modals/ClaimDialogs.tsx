@@ -1,5 +1,6 @@
 import { searchPlayers, type ClaimRequest, type Member } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ConfirmDialog } from './ConfirmDialog';
 import { colors } from '../../theme';
@@ -48,16 +49,18 @@ export function LinkClaimDialog({
         onChange={setSearchText}
       />
       {visiblePlayers.length === 0 && <NoMatchesCard />}
-      {visiblePlayers.map((player) => (
-        <RadioRow
-          key={player.membershipId}
-          title={player.displayName}
-          subtitle={formatPlayerDetails(player)}
-          leading={<MemberAvatar member={player} size={32} />}
-          isSelected={player === selectedPlayer}
-          onSelect={() => setSelectedId(player.membershipId)}
-        />
-      ))}
+      <View role="radiogroup">
+        {visiblePlayers.map((player) => (
+          <RadioRow
+            key={player.membershipId}
+            title={player.displayName}
+            subtitle={formatPlayerDetails(player)}
+            leading={<MemberAvatar member={player} size={32} />}
+            isSelected={player === selectedPlayer}
+            onSelect={() => setSelectedId(player.membershipId)}
+          />
+        ))}
+      </View>
     </ConfirmDialog>
   );
 }

@@ -1,5 +1,6 @@
 import { isStaffRole, STAFF_ROLES, type Member, type StaffRole } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { RequestDialog } from './RequestDialog';
 import { CheckboxRow } from '../components/forms/CheckboxRow';
@@ -89,15 +90,17 @@ export function StaffRoleDialog({ member, onClose }: MemberDialogProps): ReactEl
       successMessage={getText('members.roleSaved')}
       onClose={onClose}
     >
-      {STAFF_ROLES.map((staffRole) => (
-        <RadioRow
-          key={staffRole}
-          title={getText(`roles.${staffRole}`)}
-          subtitle={getText(`members.roleHelpers.${staffRole}`)}
-          isSelected={staffRole === role}
-          onSelect={() => setRole(staffRole)}
-        />
-      ))}
+      <View role="radiogroup">
+        {STAFF_ROLES.map((staffRole) => (
+          <RadioRow
+            key={staffRole}
+            title={getText(`roles.${staffRole}`)}
+            subtitle={getText(`members.roleHelpers.${staffRole}`)}
+            isSelected={staffRole === role}
+            onSelect={() => setRole(staffRole)}
+          />
+        ))}
+      </View>
     </RequestDialog>
   );
 }

@@ -1,4 +1,4 @@
-import { REPORT_REASONS, type PostReportReason } from '@varsity99/core';
+import { POST_REPORT_REASONS, type PostReportReason } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -31,7 +31,7 @@ export function PostReportDialog({ postId, onClose }: PostReportDialogProps): Re
       onClose={onClose}
     >
       <View role="radiogroup">
-        {REPORT_REASONS.map((reason) => (
+        {POST_REPORT_REASONS.map((reason) => (
           <RadioRow
             key={reason}
             title={getText(`postReports.reasons.${reason}.label`)}

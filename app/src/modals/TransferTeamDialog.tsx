@@ -1,5 +1,6 @@
 import { isHeadCoachRole, listActiveStaff } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { RequestDialog } from './RequestDialog';
 import { MemberAvatar } from '../components/base/MemberAvatar';
@@ -27,16 +28,18 @@ export function TransferTeamDialog({ onClose }: { onClose: () => void }): ReactE
       successMessage={getText('teamSettings.transferred', { name: successor?.displayName ?? '' })}
       onClose={onClose}
     >
-      {candidates.map((candidate) => (
-        <RadioRow
-          key={candidate.membershipId}
-          title={candidate.displayName}
-          subtitle={getText(`roles.${candidate.role}`)}
-          leading={<MemberAvatar member={candidate} />}
-          isSelected={candidate === successor}
-          onSelect={() => setMembershipId(candidate.membershipId)}
-        />
-      ))}
+      <View role="radiogroup">
+        {candidates.map((candidate) => (
+          <RadioRow
+            key={candidate.membershipId}
+            title={candidate.displayName}
+            subtitle={getText(`roles.${candidate.role}`)}
+            leading={<MemberAvatar member={candidate} />}
+            isSelected={candidate === successor}
+            onSelect={() => setMembershipId(candidate.membershipId)}
+          />
+        ))}
+      </View>
     </RequestDialog>
   );
 }

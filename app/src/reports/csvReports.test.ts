@@ -94,3 +94,10 @@ test('a deleted giver appears as Former staff', () => {
     'Former staff',
   ]);
 });
+
+test('a report on a removed player has their points', () => {
+  const scope = { ...SCOPE, membershipId: 'removed' };
+  const expectedPoints = [String(AWARDS.at(-1).points)];
+  expect(readColumn(buildAwardLogCsv(scope, AWARDS), 'Points')).toEqual(expectedPoints);
+  expect(readColumn(buildStandingsCsv(scope, seasonStats), 'Total points')).toEqual(expectedPoints);
+});

@@ -31,8 +31,8 @@ export interface Reaction {
   createdAt: number;
 }
 
-export const REPORT_REASONS = ['unkind', 'private', 'inaccurate', 'other'] as const;
-export type PostReportReason = (typeof REPORT_REASONS)[number];
+export const POST_REPORT_REASONS = ['unkind', 'private', 'inaccurate', 'other'] as const;
+export type PostReportReason = (typeof POST_REPORT_REASONS)[number];
 
 /** An open report. Resolving it deletes every report of the same post. */
 export interface PostReport {

@@ -5,7 +5,7 @@ import { buildLeaderboard } from '../scoring/leaderboards';
 import { attachStats } from '../scoring/playerStats';
 import { sortByCreation } from '../scoring/ratings';
 import { getCurrentStreak } from '../scoring/streaks';
-import { listSeasonPlayers, type RatedPlayer } from '../teams/members';
+import { findMember, listSeasonPlayers, type RatedPlayer } from '../teams/members';
 import { hasCompetitionFeatures } from '../teams/permissions';
 
 export interface ReportScope {
@@ -30,8 +30,10 @@ function isInScope({ membershipId }: ReportScope, player: Member): boolean {
   return membershipId === null || membershipId === player.membershipId;
 }
 
-/** Lists the players that a report covers, by name. */
+/** Lists the players that a report covers, by name. A removed player can still be its subject. */
 export function listReportPlayers(scope: ReportScope): Member[] {
+  const subject = scope.membershipId === null ? null : findMember(scope.team, scope.membershipId);
+  if (subject?.status === 'removed') return [subject];
   return listSeasonPlayers(scope.team, scope.season).filter((player) => isInScope(scope, player));
 }
 
@@ -49,8 +51,7 @@ export function listStandingsRows(
   const ranksById = new Map(leaderboard.map((row) => [row.membershipId, row.rank]));
   const unrankedSortKey = leaderboard.length + 1;
 
-  return players
-    .filter((player) => isInScope(scope, player))
+  return attachStats(listReportPlayers(scope), seasonStats)
     .map((player) => ({
       ...player,
       rank: ranksById.get(player.membershipId) ?? null,

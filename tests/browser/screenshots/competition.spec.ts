@@ -6,7 +6,7 @@ import {
   addLedgerAwards,
   createGoldCardAwards,
   createStreakAwards,
-} from '../../support/competitionFixtures';
+} from '../../support/statsFixtures';
 import { addMember, addUnclaimedPlayers, createTestTeam } from '../../support/teamFixtures';
 import { captureScreen } from '../support/captureScreen';
 import { backend } from '../support/demoBackend';

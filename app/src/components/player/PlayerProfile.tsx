@@ -11,8 +11,8 @@ import { StreakCard } from './StreakCard';
 import { spacing } from '../../../theme';
 import { AwardHistoryItem } from '../../listitems/AwardHistoryItem';
 import { useAwardHistory } from '../../stores/profile/useAwardHistory';
+import { useProfilePlayer } from '../../stores/profile/useProfilePlayer';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
-import { useRatedPlayers } from '../../stores/team/useRatedPlayers';
 import { getText } from '../../translations';
 import { BadgesCard } from '../badges/BadgesCard';
 import { AppText } from '../base/AppText';
@@ -53,15 +53,14 @@ function ProfileList({ player }: { player: RatedPlayer }): ReactElement {
 }
 
 export function PlayerProfile({ membershipId }: { membershipId: string }): ReactElement {
-  const players = useRatedPlayers();
-  const player = players.data?.find((candidate) => candidate.membershipId === membershipId);
-  if (player) return <ProfileList key={membershipId} player={player} />;
+  const result = useProfilePlayer(membershipId);
+  if (result.data) return <ProfileList key={membershipId} player={result.data} />;
   return (
     <ScrollScreen>
-      {players.data ? (
+      {result.data === null ? (
         <EmptyCard icon="account-off-outline" title={getText('profile.notOnRoster')} />
       ) : (
-        <QueryFallback result={players} />
+        <QueryFallback result={result} />
       )}
     </ScrollScreen>
   );

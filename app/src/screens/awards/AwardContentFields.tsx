@@ -53,6 +53,8 @@ export function AwardContentFields({
           placeholder={getText('award.notePlaceholder')}
           helperText={`${values.note.length}/${LIMITS.maxNoteLength}`}
           multiline
+          // iOS moves a multiline input above the keyboard only if the input does not scroll.
+          scrollEnabled={false}
         />
         <VisibilitySwitch
           isPublic={values.isPublic}

@@ -2,7 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { emailSchema, LIMITS, newPasswordSchema, passwordSchema } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import * as v from 'valibot';
 
@@ -16,6 +16,7 @@ import { Card } from '../../components/layout/Card';
 import { useAuthRequests, type AuthMode } from '../../stores/session/useAuthRequests';
 import { useServices } from '../../stores/storesContext';
 import { useAction, type ErrorCode } from '../../stores/useAction';
+import { useOpenLink } from '../../stores/useOpenLink';
 import { getFieldErrorText, getText } from '../../translations';
 
 interface AuthValues {
@@ -41,6 +42,7 @@ const SCHEMA_BY_MODE: Record<AuthMode, v.GenericSchema<AuthValues>> = {
 /** One card for sign-in, sign-up and password reset. Input is kept when `mode` changes. */
 export function AuthCard(): ReactElement {
   const { links } = useServices();
+  const openLink = useOpenLink();
   const authRequests = useAuthRequests();
   const [mode, setMode] = useState<AuthMode>('signIn');
   const [outcome, setOutcome] = useState<ErrorCode | 'resetSent' | null>(null);
@@ -150,7 +152,7 @@ export function AuthCard(): ReactElement {
           <AppButton
             variant="text"
             label={getText('welcome.privacyPolicy')}
-            onPress={() => Linking.openURL(links.privacyUrl)}
+            onPress={() => openLink(links.privacyUrl)}
           />
         )}
         <AppButton

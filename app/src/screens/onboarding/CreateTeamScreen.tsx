@@ -1,9 +1,10 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { CALLABLE_SCHEMAS, type CallableRequestData } from '@varsity99/core';
+import { CALLABLE_SCHEMAS } from '@varsity99/core';
 import { parseISO } from 'date-fns/parseISO';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import * as v from 'valibot';
 
 import { AppButton } from '../../components/base/AppButton';
 import { AppText } from '../../components/base/AppText';
@@ -21,7 +22,10 @@ import { useCallable } from '../../stores/useCallable';
 import { getText } from '../../translations';
 import { formatIsoDate } from '../../translations/formats';
 
-function createDefaultValues(): CallableRequestData<'createTeam'> {
+/** The server validates `timeZone`, which has no field that could show an error. */
+const formSchema = v.omit(CALLABLE_SCHEMAS.createTeam, ['timeZone']);
+
+function createDefaultValues(): v.InferInput<typeof formSchema> {
   const today = new Date();
   return {
     teamId: randomUUID(),
@@ -31,7 +35,6 @@ function createDefaultValues(): CallableRequestData<'createTeam'> {
     seasonName: getText('createTeam.defaultSeasonName', { year: today.getFullYear() }),
     seasonStartDate: formatIsoDate(today),
     tier: 'full',
-    timeZone: getDeviceTimeZone(),
   };
 }
 
@@ -40,13 +43,13 @@ export function CreateTeamScreen(): ReactElement {
   const openTeam = useSession((session) => session.openTeam);
   const [defaultValues] = useState(createDefaultValues);
   const { control, handleSubmit, formState } = useForm({
-    resolver: valibotResolver(CALLABLE_SCHEMAS.createTeam),
+    resolver: valibotResolver(formSchema),
     defaultValues,
   });
 
   const submitAction = useAction(
     handleSubmit(async (values) => {
-      const { teamId } = await createTeam(values);
+      const { teamId } = await createTeam({ ...values, timeZone: getDeviceTimeZone() });
       openTeam(teamId, 'created');
     }),
   );

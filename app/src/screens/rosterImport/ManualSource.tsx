@@ -1,4 +1,5 @@
 import {
+  cleanSingleLine,
   findLikelyDuplicates,
   listActivePlayers,
   type LikelyDuplicate,
@@ -48,7 +49,8 @@ export function ManualSource({ form }: ManualSourceProps): ReactElement {
     idsByDetailsRef.current.set(detailsKey, membershipId);
     await importPlayers({ teamId: team.id, players: [{ membershipId, ...player }] });
     idsByDetailsRef.current.delete(detailsKey);
-    form.reset();
+    const isNextNameTyped = cleanSingleLine(form.getValues('displayName')) !== player.displayName;
+    if (!isNextNameTyped) form.reset();
     showToast({ message: getText('rosterImport.manual.added', { name: player.displayName }) });
   });
 

@@ -1,6 +1,5 @@
 import { isHeadCoachRole } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import { AccountCard } from './AccountCard';
 import { TeamLinksCard } from './TeamLinksCard';
@@ -14,21 +13,15 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useSignOut } from '../../stores/session/useSignOut';
 import { useServices } from '../../stores/storesContext';
 import { useOptionalTeam } from '../../stores/team/currentTeam';
-import { useShowToast } from '../../stores/toastStore';
+import { useOpenLink } from '../../stores/useOpenLink';
 import { getText } from '../../translations';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const currentTeam = useOptionalTeam();
   const { links } = useServices();
   const signOut = useSignOut();
-  const showToast = useShowToast();
+  const openLink = useOpenLink();
   const [isLeaveDialogOpen, setIsLeaveDialogOpen] = useState(false);
-
-  function openLink(url: string): void {
-    Linking.openURL(url).catch(() =>
-      showToast({ message: getText('settings.linkFailed', { url }) }),
-    );
-  }
 
   return (
     <ScrollScreen>

@@ -13,7 +13,7 @@ import { useCurrentTeam } from '../team/currentTeam';
 import { useShowToast } from '../toastStore';
 import { attemptRequest, createErrorToast } from '../useAction';
 import { useStableCallback } from '../useStableCallback';
-import type { QuickAward, QuickAwardState } from './quickAward';
+import { isFailedAward, type QuickAward, type QuickAwardState } from './quickAward';
 import { useAwardLimit } from './useAwardLimit';
 import { useRevokeAwards } from './useRevokeAwards';
 import { createAwardAttempts, useSaveAward } from './useSaveAward';
@@ -83,9 +83,19 @@ export function useQuickAwards(onFailure: () => void): QuickAwarding {
   }
 
   const awardPlayer = useStableCallback((player: RatedPlayer, preset: Preset) => {
-    const sentAwardCounts = quickAwards
-      .filter((award) => award.player.membershipId === player.membershipId)
-      .map((award) => award.priorAwardCount + 1);
+    const playerAwards = quickAwards.filter(
+      (award) => award.player.membershipId === player.membershipId,
+    );
+    // An unconfirmed award may have been saved, so another tap retries it.
+    const failedAward = playerAwards.find(
+      (award) => isFailedAward(award) && award.preset.id === preset.id,
+    );
+    if (failedAward) {
+      void sendAward(failedAward);
+      return;
+    }
+
+    const sentAwardCounts = playerAwards.map((award) => award.priorAwardCount + 1);
     const award: QuickAward = {
       id: randomUUID(),
       seasonId: season.id,
