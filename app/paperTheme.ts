@@ -1,11 +1,12 @@
-import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin cannot map `MD3LightTheme` or a type, and would bundle all of Paper.
+import { DefaultTheme } from 'react-native-paper';
 
 import { colors } from './theme';
 
-export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+export const paperTheme: typeof DefaultTheme = {
+  ...DefaultTheme,
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primary,
     onPrimary: colors.onPrimary,
     background: colors.surface,
@@ -21,7 +22,7 @@ export const paperTheme: MD3Theme = {
     inversePrimary: colors.toastAction,
     backdrop: colors.backdrop,
     elevation: {
-      ...MD3LightTheme.colors.elevation,
+      ...DefaultTheme.colors.elevation,
       level2: colors.surface,
       level3: colors.surface,
     },

@@ -25,8 +25,8 @@ function startExpo(): void {
     env: {
       ...process.env,
       EXPO_NO_TELEMETRY: '1',
-      // Stops Expo from downloading React Native DevTools.
-      EXPO_UNSTABLE_HEADLESS: '1',
+      // Without a terminal nobody can open React Native DevTools, so Expo need not download it.
+      EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
     },
   });
   expo.on('exit', (exitCode) => process.exit(exitCode ?? 0));

@@ -28,7 +28,7 @@ async function openProfile(account) {
 }
 
 function listProfileActions() {
-  return ['Award', 'Edit', 'Report'].filter((name) => screen.queryByRole('button', { name }));
+  return ['Award', 'Edit', 'Export'].filter((name) => screen.queryByRole('button', { name }));
 }
 
 test('a teammate sees no private award on the profile or in the feed', async () => {
@@ -50,7 +50,7 @@ test('staff see a private award', async () => {
 });
 
 test.each([
-  ['assistant', ['Award', 'Edit', 'Report']],
+  ['assistant', ['Award', 'Edit', 'Export']],
   ['teacher', ['Award']],
   ['player', []],
 ])('role %s has the actions %j', async (role, expectedActions) => {
@@ -61,7 +61,7 @@ test.each([
 test('a closed season leaves only Report', async () => {
   await closeSeason(backend, team, Date.now());
   await openProfile(team.head);
-  expect(listProfileActions()).toEqual(['Report']);
+  expect(listProfileActions()).toEqual(['Export']);
 });
 
 describe('after a two-day streak that has ended', () => {

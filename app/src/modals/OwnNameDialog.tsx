@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { CALLABLE_SCHEMAS } from '@varsity99/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -15,7 +15,7 @@ export function OwnNameDialog({ onClose }: { onClose: () => void }): ReactElemen
   const { team, viewer } = useCurrentTeam();
   const updateMember = useCallable('updateMember');
   const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(CALLABLE_SCHEMAS.updateMember),
+    resolver: standardSchemaResolver(CALLABLE_SCHEMAS.updateMember),
     defaultValues: {
       teamId: team.id,
       membershipId: viewer.membershipId,

@@ -2,7 +2,7 @@ import { test } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
 import { backend } from '../support/demoBackend';
-import { openApp, signInAs, tapControl } from '../support/gestures';
+import { fillField, openApp, openTab, signInAs, tapControl } from '../support/gestures';
 
 const NO_TEAM = { teamId: null };
 
@@ -24,4 +24,15 @@ test('Create Team', async ({ page }) => {
   await captureScreen(page, 'guest/create-team', 'Team name', NO_TEAM);
   await page.getByText(/change the tier/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'guest/create-team-tiers', 'OVR Full', NO_TEAM);
+
+  await fillField(page, 'Team name', 'Eagles Football');
+  await tapControl(page, 'Football', 'radio');
+  await fillField(page, 'Your name', 'Coach Rivera');
+  await tapControl(page, 'Create team');
+  await captureScreen(page, 'head/new-team-codes', 'Share staff code', NO_TEAM);
+  await tapControl(page, 'Continue');
+  await tapControl(page, /^Skip/);
+  await captureScreen(page, 'head/empty-feed', 'No recognition yet', NO_TEAM);
+  await openTab(page, 'Roster');
+  await captureScreen(page, 'head/empty-roster', 'Share player code', NO_TEAM);
 });

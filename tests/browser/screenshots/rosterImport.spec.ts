@@ -100,10 +100,10 @@ test('head: Scoring', async ({ page }) => {
   const { width, height } = await findControl(page, /^Monday/, 'checkbox').boundingBox();
   expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
   await captureScreen(page, 'head/scoring-calendar', 'Tap the first day');
-  await findControl(page, /^Scale 200/, 'radio').scrollIntoViewIfNeeded();
-  await tapControl(page, /^Scale 25/, 'radio');
+  await findControl(page, /Scale 200/, 'radio').scrollIntoViewIfNeeded();
+  await tapControl(page, /Scale 25/, 'radio');
   await captureScreen(page, 'head/scoring-scale', 'pts a week');
-  await tapControl(page, /^Scale 10\b/, 'radio');
+  await tapControl(page, /Scale 10\b/, 'radio');
   await tapControl(page, 'Review and save');
   await captureScreen(page, 'head/scoring-preview', 'can’t be taken back');
 });

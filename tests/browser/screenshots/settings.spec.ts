@@ -5,21 +5,9 @@ import { TEST_LOGINS } from '../../../dev/seed/testLogins';
 import { giveAwards } from '../../support/awardFixtures';
 import { addPostReport } from '../../support/postReportFixtures';
 import { addMember, createTestTeam, markRemoved } from '../../support/teamFixtures';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureSteps } from '../support/captureScreen';
 import { backend } from '../support/demoBackend';
-import { fillField, signInAs, tapControl } from '../support/gestures';
-
-async function tapControls(page, ...names) {
-  for (const name of names) await tapControl(page, name);
-}
-
-/** Each step is `[controlNames, screenshotName, expectedText]`. */
-async function captureSteps(page, steps, team) {
-  for (const [controlNames, screenshotName, expectedText] of steps) {
-    await tapControls(page, ...controlNames);
-    await captureScreen(page, screenshotName, expectedText, team);
-  }
-}
+import { fillField, signInAs, tapControl, tapControls } from '../support/gestures';
 
 async function createTeamWithSenior() {
   const team = await createTestTeam(backend);

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { colord } from 'colord';
 
 import { backend, getDemoTeam } from './demoBackend';
+import { tapControls } from './gestures';
 
 const VIEWPORTS = [
   { width: 360, height: 740 },
@@ -26,7 +27,7 @@ async function captureViewports(page, fileName) {
 
 /**
  * Waits for `expectedText`, then saves the screen at each width, in a light and a dark team color.
- * Pass `teamId: null` for a screen without a team.
+ * Pass `teamId: null` to keep the screen's own colors.
  */
 export async function captureScreen(page, name, expectedText, { teamId } = getDemoTeam()) {
   await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
@@ -40,5 +41,13 @@ export async function captureScreen(page, name, expectedText, { teamId } = getDe
       new RegExp(`${r}, ${g}, ${b}`),
     );
     await captureViewports(page, `${name}-${colorName}`);
+  }
+}
+
+/** Each step is `[controlNames, screenshotName, expectedText]`. */
+export async function captureSteps(page, steps, team) {
+  for (const [controlNames, screenshotName, expectedText] of steps) {
+    await tapControls(page, ...controlNames);
+    await captureScreen(page, screenshotName, expectedText, team);
   }
 }

@@ -37,3 +37,7 @@ export async function signUpAs(page, email) {
   await tapControl(page, 'I am 13 or older', 'checkbox');
   await tapControl(page, 'Create account');
 }
+
+export async function tapControls(page, ...names) {
+  for (const name of names) await tapControl(page, name);
+}

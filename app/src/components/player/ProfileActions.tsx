@@ -41,7 +41,7 @@ export function ProfileActions({ membershipId }: { membershipId: string }): Reac
         <AppButton
           variant="secondary"
           icon="file-chart-outline"
-          label={getText('profile.report')}
+          label={getText('profile.export')}
           onPress={() => navigation.navigate('Reports', { membershipId })}
           style={styles.button}
         />

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   filterPlayersByIds,
   groupFormSchema,
@@ -37,7 +37,7 @@ function GroupForm({ groups, groupId }: { groups: PlayerGroup[]; groupId?: strin
   const players = useMemo(() => listActivePlayers(team), [team]);
   const storedGroup = groups.find(({ id }) => id === groupId);
   const [defaultValues] = useState(() => createDefaultValues(storedGroup, players));
-  const form = useForm({ resolver: valibotResolver(groupFormSchema), defaultValues });
+  const form = useForm({ resolver: standardSchemaResolver(groupFormSchema), defaultValues });
   const { field, fieldState } = useController({ control: form.control, name: 'membershipIds' });
   const errorKey = fieldState.error?.message;
 

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   isPublicByDefault,
   presetFormSchema,
@@ -31,7 +31,7 @@ function PresetForm({ presets, presetId }: { presets: Preset[]; presetId?: strin
   const [defaultValues] = useState(
     () => presets.find(({ id }) => id === presetId) ?? createPreset(),
   );
-  const form = useForm({ resolver: valibotResolver(presetFormSchema), defaultValues });
+  const form = useForm({ resolver: standardSchemaResolver(presetFormSchema), defaultValues });
   const [name, category, points, isPublic] = useWatch({
     control: form.control,
     name: ['name', 'category', 'points', 'isPublic'],

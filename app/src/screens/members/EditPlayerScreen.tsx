@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { findMember, playerFormSchema, type Member } from '@varsity99/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -18,7 +18,7 @@ function PlayerForm({ teamId, player }: { teamId: string; player: Member }): Rea
   const { membershipId, displayName, jerseyNumber, gradYear } = player;
   const updateMember = useCallable('updateMember');
   const { control, handleSubmit, formState } = useForm({
-    resolver: valibotResolver(playerFormSchema),
+    resolver: standardSchemaResolver(playerFormSchema),
     defaultValues: {
       displayName,
       jerseyNumber: jerseyNumber ?? '',

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { emailSchema, LIMITS, newPasswordSchema, passwordSchema } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -48,7 +48,7 @@ export function AuthCard(): ReactElement {
   const [outcome, setOutcome] = useState<ErrorCode | 'resetSent' | null>(null);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const { control, handleSubmit, clearErrors, setFocus } = useForm({
-    resolver: valibotResolver(SCHEMA_BY_MODE[mode]),
+    resolver: standardSchemaResolver(SCHEMA_BY_MODE[mode]),
     defaultValues: { email: '', password: '', isAgeConfirmed: false },
   });
 

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { CALLABLE_SCHEMAS } from '@varsity99/core';
 import { parseISO } from 'date-fns/parseISO';
 import { randomUUID } from 'expo-crypto';
@@ -43,7 +43,7 @@ export function CreateTeamScreen(): ReactElement {
   const openTeam = useSession((session) => session.openTeam);
   const [defaultValues] = useState(createDefaultValues);
   const { control, handleSubmit, formState } = useForm({
-    resolver: valibotResolver(formSchema),
+    resolver: standardSchemaResolver(formSchema),
     defaultValues,
   });
 

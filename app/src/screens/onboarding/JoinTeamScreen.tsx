@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { joinFormSchema, STAFF_ROLES } from '@varsity99/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -36,7 +36,7 @@ export function JoinTeamScreen({ navigation, route }: ScreenProps<'JoinTeam'>): 
   const joinTeam = useCallable('joinTeam');
   const openTeam = useSession((session) => session.openTeam);
   const { control, handleSubmit, setError, setValue, resetField, formState } = useForm({
-    resolver: valibotResolver(joinFormSchema),
+    resolver: standardSchemaResolver(joinFormSchema),
     defaultValues: {
       code: linkedCode ?? '',
       role: 'player' as const,

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { listActivePlayers, playerFormSchema } from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -26,7 +26,7 @@ export function ImportPlayersScreen(): ReactElement {
   const [draft, setDraft] = useState<ImportDraft | null>(null);
   const [isImported, setIsImported] = useState(false);
   const manualForm = useForm({
-    resolver: valibotResolver(playerFormSchema),
+    resolver: standardSchemaResolver(playerFormSchema),
     defaultValues: { displayName: '', jerseyNumber: '', gradYear: '' },
   });
   const hasManualInput = manualForm.formState.isDirty;

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   CALLABLE_SCHEMAS,
   listActivePlayers,
@@ -36,7 +36,7 @@ export function StartSeasonScreen(): ReactElement {
   const [defaultValues] = useState(() => createDefaultValues(team.id));
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const { control, handleSubmit, formState } = useForm({
-    resolver: valibotResolver(CALLABLE_SCHEMAS.startSeason),
+    resolver: standardSchemaResolver(CALLABLE_SCHEMAS.startSeason),
     defaultValues,
   });
   const { value: startDate, onChange: setStartDate } = useController({

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { isHeadCoachRole, passwordSchema } from '@varsity99/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -29,7 +29,7 @@ function DeleteAccountForm(): ReactElement {
   const verifyPassword = useVerifyPassword();
   const startDeletion = useStartDeletion();
   const { control, handleSubmit, setError } = useForm({
-    resolver: valibotResolver(confirmationSchema),
+    resolver: standardSchemaResolver(confirmationSchema),
     defaultValues: { password: '' },
   });
   const submitAction = useAction(

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   brandingFormSchema,
   DARK_TEXT_COLOR,
@@ -29,7 +29,7 @@ export function BrandingScreen(): ReactElement {
   const saveBranding = useSaveBranding();
   const [changedLogo, setChangedLogo] = useState<LogoSettings | null>(null);
   const { control, handleSubmit, formState } = useForm({
-    resolver: valibotResolver(brandingFormSchema),
+    resolver: standardSchemaResolver(brandingFormSchema),
     mode: 'onTouched',
     // An unedited field follows the team, so that Save keeps a change from another device.
     resetOptions: { keepDirtyValues: true },

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   awardFormSchema,
   isPublicByDefault,
@@ -32,7 +32,7 @@ export function useAwardForm(initialMembershipIds: string[]): AwardForm {
   const [defaultCategory = 'classroom'] = listAwardableCategories(useCurrentTeam().viewer.role);
   const [appliedPreset, setAppliedPreset] = useState<Preset>();
   const form = useForm({
-    resolver: valibotResolver(awardFormSchema),
+    resolver: standardSchemaResolver(awardFormSchema),
     defaultValues: {
       membershipIds: initialMembershipIds,
       category: defaultCategory,
