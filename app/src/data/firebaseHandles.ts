@@ -6,7 +6,12 @@ import {
   type Auth,
   type Persistence,
 } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore';
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+  type Firestore,
+} from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 // The SDK exports this function from its React Native build, but omits it from its typings.
@@ -26,7 +31,10 @@ export function createFirebaseHandles(
 ): FirebaseHandles {
   return {
     auth: initializeAuth(firebaseApp, { persistence }),
-    db: getFirestore(firebaseApp),
+    // By default the SDK keeps documents that no query uses, and each page of an export sorts them all.
+    db: initializeFirestore(firebaseApp, {
+      localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+    }),
     functions: getFunctions(firebaseApp),
   };
 }
