@@ -38,10 +38,6 @@ async function readMembershipId({ userId }) {
   return (await readTeam(backend, team)).membershipIdByUserId[userId];
 }
 
-function findTeamName() {
-  return screen.findByText('Eagles Football');
-}
-
 describe('the requester', () => {
   async function submitClaim() {
     const account = await backend.createAccount();
@@ -59,7 +55,7 @@ describe('the requester', () => {
     await giveAwards(backend, team, [players[0]]);
     const { account } = await submitClaim();
     await submitDecision(account, 'link');
-    await findTeamName();
+    await screen.findByText('How It Works');
 
     await launchIntoTab(account, 'Me');
     expect(await screen.findByLabelText('Performance 9')).toBeOnTheScreen();
@@ -99,7 +95,8 @@ describe('the requester', () => {
     await fillField('Team name', 'Unsaved');
     await submitDecision(account, 'admit');
 
-    expect(await findTeamName()).toBeTruthy();
+    await tapControl(/^Skip/);
+    expect(await screen.findByText('Eagles Football')).toBeVisible();
   });
 
   test('a declined request says so, and leads back to Join Team', async () => {

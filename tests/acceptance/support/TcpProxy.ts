@@ -53,14 +53,6 @@ export class TcpProxy {
     this.requestFault = { pattern, flags: { shouldDropReply: true } };
   }
 
-  /** Delivers a request whose client has disconnected, and resolves at the emulator's reply. */
-  async deliverRequest(requestText) {
-    const upstream = connect(this.targetPort, LOOPBACK_HOST);
-    upstream.write(requestText);
-    await once(upstream, 'data');
-    upstream.destroy();
-  }
-
   /** Ends every fault, and delivers the buffered traffic. */
   restore() {
     this.mode = 'open';

@@ -1,6 +1,6 @@
 import { setLogLevel } from 'firebase/firestore';
 
-import { launchApp, quitApp } from './phone';
+import { addTeardownCallback, launchApp } from './phone';
 import { TcpProxy } from './TcpProxy';
 import { getEmulatorPorts } from '../../../dev/emulatorSettings';
 import { FakeConnectivityService } from '../../../dev/FakeConnectivityService';
@@ -26,11 +26,8 @@ export function setUpNetwork() {
       ports[name] = await proxies[name].start(getEmulatorPorts()[name]);
     }
   });
-  afterEach(async () => {
-    // The app needs a connection to close its listeners on the emulator.
-    callProxies('restore');
-    await quitApp();
-  });
+  // The app needs a connection to close its listeners on the emulator.
+  addTeardownCallback(() => callProxies('restore'));
   afterAll(() => startedProxies.forEach((proxy) => proxy.stop()));
 
   return {

@@ -25,7 +25,17 @@ export async function quitApp() {
   await deleteApp(services.firebase.auth.app);
 }
 
-afterEach(quitApp);
+const teardownCallbacks = [];
+
+/** Runs `callback` after each test, before the app quits. An `afterEach` would run after it. */
+export function addTeardownCallback(callback) {
+  teardownCallbacks.push(callback);
+}
+
+afterEach(async () => {
+  for (const callback of teardownCallbacks) callback();
+  await quitApp();
+});
 
 /**
  * Renders the real App with a new Firebase client, and returns its services. A second call in one
