@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { render } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { signInWithEmailAndPassword } from 'firebase/auth';
@@ -16,12 +18,21 @@ export const backend = createBackend(DEMO_PROJECT_ID);
 
 let runningApp = null;
 
+/**
+ * Gives the SDK time to send its unsubscribe messages. The emulator keeps the listeners of a closed
+ * connection, and runs their queries again at every commit.
+ */
+export function waitForListenersToClose() {
+  return sleep(200);
+}
+
 /** Unmounts the app and deletes its Firebase client. AsyncStorage persists. */
 export async function quitApp() {
   if (!runningApp) return;
   const { view, services } = runningApp;
   runningApp = null;
   view.unmount();
+  await waitForListenersToClose();
   await deleteApp(services.firebase.auth.app);
 }
 
