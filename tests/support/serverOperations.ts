@@ -1,12 +1,6 @@
-import {
-  AggregateQuery,
-  DocumentReference,
-  Query,
-  Transaction,
-  WriteBatch,
-} from 'firebase-admin/firestore';
+import { DocumentReference, Query, Transaction, WriteBatch } from 'firebase-admin/firestore';
 
-/** Firestore bills one read for a missing document, an empty result or a count. */
+/** Firestore bills one read for a missing document or an empty result. */
 function countBilledReads(result) {
   return Math.max(1, result.length ?? result.size ?? 1);
 }
@@ -14,9 +8,7 @@ function countBilledReads(result) {
 /** Counts the documents that the Admin SDK reads and writes in this process while `work` runs. */
 export async function countServerOperations(work) {
   const readSpies = [
-    ...[DocumentReference, Query, AggregateQuery, Transaction].map(({ prototype }) =>
-      jest.spyOn(prototype, 'get'),
-    ),
+    ...[DocumentReference, Query, Transaction].map(({ prototype }) => jest.spyOn(prototype, 'get')),
     jest.spyOn(Transaction.prototype, 'getAll'),
   ];
   // Transactions and document references write through a WriteBatch.

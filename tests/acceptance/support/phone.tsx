@@ -22,7 +22,7 @@ let runningApp = null;
  * Gives the SDK time to send its unsubscribe messages. The emulator keeps the listeners of a closed
  * connection, and runs their queries again at every commit.
  */
-export function waitForListenersToClose() {
+function waitForListenersToClose() {
   return sleep(200);
 }
 
