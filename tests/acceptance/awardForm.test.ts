@@ -4,7 +4,7 @@ import { getSeasonPath } from '@varsity99/core';
 import { addMember, addUnclaimedPlayers, createTestTeam } from '../support/teamFixtures';
 import { fillField, openTab, setSwitch, tapControl } from './support/gestures';
 import { launchIntoTab } from './support/navigation';
-import { backend } from './support/phone';
+import { backend, quitApp } from './support/phone';
 import { listAwards } from '../support/awardFixtures';
 import { writeStats } from '../support/statsFixtures';
 
@@ -60,6 +60,8 @@ test('one award to 150 players updates the stats of all 150', async () => {
   await tapControl('Award 5 points');
 
   await screen.findByText('+5 Performance to 150 players');
+  // The emulator would send the open Roster all 150 records again after each trigger.
+  await quitApp();
   await waitFor(
     async () => {
       const stats = await backend.listRecords(getSeasonPath(team, 'playerSeasonStats'));
