@@ -66,19 +66,37 @@ function listBestMatches<T extends Candidate>(
   return candidates.filter((_, index) => scores[index] === bestScore);
 }
 
+/** Two candidates with a `similarName` score or better share one of these keys. */
+function listMatchKeys({ sortedName, compactName, lastName, player }: Candidate): string[] {
+  return [sortedName, compactName, lastName, player.jerseyNumber].filter((key) => key !== null);
+}
+
 /** Returns, at the index of each imported player, the player that it probably repeats, or null. */
 export function findLikelyDuplicates(
   importedPlayers: readonly PlayerDetails[],
   rosterPlayers: readonly PlayerDetails[],
 ): (LikelyDuplicate | null)[] {
-  const candidates: (Candidate & LikelyDuplicate)[] = rosterPlayers.map((player) => ({
+  const candidates = [...rosterPlayers, ...importedPlayers].map((player, index) => ({
     ...createCandidate(player),
-    source: 'roster',
+    index,
   }));
-  return importedPlayers.map(createCandidate).map((candidate) => {
-    const [match] = listBestMatches(candidate, candidates, MATCH_SCORES.similarName);
-    candidates.push({ ...candidate, source: 'file' });
-    return match ? { source: match.source, player: match.player } : null;
+  const candidatesByKey = new Map<string, typeof candidates>();
+  for (const candidate of candidates) {
+    for (const key of listMatchKeys(candidate)) {
+      const group = candidatesByKey.get(key);
+      if (group) group.push(candidate);
+      else candidatesByKey.set(key, [candidate]);
+    }
+  }
+
+  return candidates.slice(rosterPlayers.length).map((target) => {
+    const earlierCandidates = listMatchKeys(target)
+      .flatMap((key) => candidatesByKey.get(key) ?? [])
+      .filter(({ index }) => index < target.index)
+      .sort((left, right) => left.index - right.index);
+    const [match] = listBestMatches(target, earlierCandidates, MATCH_SCORES.similarName);
+    if (!match) return null;
+    return { source: match.index < rosterPlayers.length ? 'roster' : 'file', player: match.player };
   });
 }
 
