@@ -7,6 +7,8 @@ const CONFLICT_STATUSES = [
   GrpcStatus.FAILED_PRECONDITION,
   GrpcStatus.ALREADY_EXISTS,
   GrpcStatus.ABORTED,
+  // An update of a document that was deleted after it was read.
+  GrpcStatus.NOT_FOUND,
 ];
 
 /** Repeats `attemptWrite`, after a jittered delay, while a write precondition fails. */
