@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { tints } from '../../../theme';
 import { Card } from '../../components/layout/Card';
 import { MenuRow } from '../../components/layout/MenuRow';
+import { TeamCodesMenuRow } from '../../components/team/TeamCodesMenuRow';
 import { useRootNavigation } from '../../navigation/routes';
 import { usePostReportAlertText } from '../../stores/feed/usePostReportGroups';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
@@ -28,13 +29,7 @@ export function TeamLinksCard(): ReactElement {
         />
       )}
       {isStaffRole(viewer.role) ? (
-        <MenuRow
-          icon="qrcode"
-          tint={tints.info}
-          title={getText('settings.codes')}
-          subtitle={getText('settings.codesHelper')}
-          onPress={() => navigation.navigate('TeamCodes')}
-        />
+        <TeamCodesMenuRow />
       ) : (
         <MenuRow
           icon="star-outline"

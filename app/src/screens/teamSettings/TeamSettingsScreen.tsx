@@ -6,6 +6,7 @@ import { Card } from '../../components/layout/Card';
 import { MenuRow } from '../../components/layout/MenuRow';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { TeamBanner } from '../../components/team/TeamBanner';
+import { TeamCodesMenuRow } from '../../components/team/TeamCodesMenuRow';
 import { DeleteTeamDialog } from '../../modals/DeleteTeamDialog';
 import { TierDialog } from '../../modals/TierDialog';
 import { TimeZoneDialog } from '../../modals/TimeZoneDialog';
@@ -48,13 +49,7 @@ export function TeamSettingsScreen({ navigation }: ScreenProps<'TeamSettings'>):
         />
       </Card>
       <Card title={getText('teamSettings.peopleSection')}>
-        <MenuRow
-          icon="qrcode"
-          tint={tints.info}
-          title={getText('settings.codes')}
-          subtitle={getText('settings.codesHelper')}
-          onPress={() => navigation.navigate('TeamCodes')}
-        />
+        <TeamCodesMenuRow />
         <MenuRow
           icon="whistle-outline"
           tint={tints.info}
