@@ -69,7 +69,7 @@ test('one award to 150 players updates the stats of all 150', async () => {
         Array(150).fill(5),
       );
     },
-    { timeout: 90_000, interval: 1000 },
+    { interval: 1000 },
   );
 });
 

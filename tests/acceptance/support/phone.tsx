@@ -4,6 +4,7 @@ import { render } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 
+import { startListenerResync } from './listenerResync';
 import { App } from '../../../app/App';
 import { devicePhotoLibrary } from '../../../app/src/services/devicePhotoLibrary';
 import { DEMO_LINKS } from '../../../dev/demoLinks';
@@ -29,8 +30,9 @@ function waitForListenersToClose() {
 /** Unmounts the app and deletes its Firebase client. AsyncStorage persists. */
 export async function quitApp() {
   if (!runningApp) return;
-  const { view, services } = runningApp;
+  const { view, services, stopResync } = runningApp;
   runningApp = null;
+  stopResync?.();
   view.unmount();
   await waitForListenersToClose();
   await deleteApp(services.firebase.auth.app);
@@ -50,9 +52,10 @@ afterEach(async () => {
 
 /**
  * Renders the real App with a new Firebase client, and returns its services. A second call in one
- * test is a restart. `ports` can point at proxies, and `services` overrides the fakes.
+ * test is a restart. `ports` can point at proxies, and `services` overrides the fakes. A caller
+ * that counts reads or requests sets `shouldResync` to false.
  */
-export async function launchApp({ account, ports, services: overrides } = {}) {
+export async function launchApp({ account, ports, services: overrides, shouldResync = true } = {}) {
   await quitApp();
   const services = {
     firebase: connectToEmulators({ host: '127.0.0.1', ports }),
@@ -64,6 +67,10 @@ export async function launchApp({ account, ports, services: overrides } = {}) {
   };
   if (account)
     await signInWithEmailAndPassword(services.firebase.auth, account.email, account.password);
-  runningApp = { services, view: render(<App services={services} />) };
+  runningApp = {
+    services,
+    view: render(<App services={services} />),
+    stopResync: shouldResync ? startListenerResync(services.firebase.db) : undefined,
+  };
   return services;
 }
