@@ -1,7 +1,7 @@
 import { findLikelyDuplicates, suggestClaimMatches } from './nameMatching';
 
-function createPlayer(displayName, jerseyNumber = null) {
-  return { displayName, jerseyNumber, gradYear: null };
+function createPlayer(displayName, jerseyNumber = null, gradYear = null) {
+  return { displayName, jerseyNumber, gradYear };
 }
 
 describe('findLikelyDuplicates', () => {
@@ -38,24 +38,31 @@ describe('findLikelyDuplicates', () => {
 describe('suggestClaimMatches', () => {
   const jalen = createPlayer('Jalen Brooks', '4');
   const jaden = createPlayer('Jaden Brooks', '5');
-  const michael = createPlayer('Michael Ortega', '65');
+  const michael = createPlayer('Michael Ortega', '65', 2028);
   const players = [jalen, jaden, michael];
 
   test.each([
-    ['jaden brooks', null, jaden],
-    ['Mike Ortega', null, michael],
-    ['Michael Ortaga', '65', michael],
-    ['J. Brooks', '4', jalen],
-    ['J. Brooks', null, null],
-    ['Bo Li', '65', null],
-  ])('for %s with jersey %s suggests %j', (displayName, jerseyNumber, expected) => {
-    expect(suggestClaimMatches([createPlayer(displayName, jerseyNumber)], players)).toEqual([
-      expected,
-    ]);
+    ['the same name', createPlayer('jaden brooks'), jaden],
+    ['the same name with a new jersey', createPlayer('Michael Ortega', '12'), michael],
+    ['a misspelled name with the same jersey', createPlayer('Michael Ortaga', '65'), michael],
+    ['an initial with the same jersey', createPlayer('J. Brooks', '4'), jalen],
+    ['a nickname with the same year', createPlayer('Mike Ortega', null, 2028), michael],
+  ])('suggests a player for %s', (_, request, expected) => {
+    expect(suggestClaimMatches([request], players)).toEqual([expected]);
+  });
+
+  test.each([
+    ['an initial that fits two siblings', createPlayer('J. Brooks')],
+    ['the same jersey alone', createPlayer('Bo Li', '65')],
+    ['the same surname and initial alone', createPlayer('Marco Ortega')],
+    ['a similar name with another jersey', createPlayer('Michaela Ortega', '12')],
+    ['the same name in another year', createPlayer('Michael Ortega', null, 2030)],
+  ])('suggests nobody for %s', (_, request) => {
+    expect(suggestClaimMatches([request], players)).toEqual([null]);
   });
 
   test('suggests a player for the closest request only', () => {
-    const requests = [createPlayer('Mike Ortega'), createPlayer('Michael Ortega')];
+    const requests = [createPlayer('Mike Ortega', '65'), createPlayer('Michael Ortega')];
 
     expect(suggestClaimMatches(requests, players)).toEqual([null, michael]);
   });

@@ -18,7 +18,7 @@ export interface LikelyDuplicate {
 }
 
 /** The steps are wide enough that an equal spelling and jersey, 1 each, only break ties. */
-const MATCH_SCORES = { none: 0, sameInitial: 10, similarName: 20, sameName: 30 };
+const MATCH_SCORES = { none: 0, sameInitialAndYear: 10, similarName: 20, sameName: 30 };
 
 function createCandidate<T extends PlayerDetails>(player: T): Candidate<T> {
   const words = listNameWords(normalizeName(player.displayName));
@@ -35,18 +35,22 @@ function hasSameJersey({ player: left }: Candidate, { player: right }: Candidate
   return left.jerseyNumber !== null && left.jerseyNumber === right.jerseyNumber;
 }
 
+function hasSameName(left: Candidate, right: Candidate): boolean {
+  return left.sortedName === right.sortedName || left.compactName === right.compactName;
+}
+
 function scoreNames(left: Candidate, right: Candidate): number {
-  if (left.sortedName === right.sortedName || left.compactName === right.compactName) {
-    return MATCH_SCORES.sameName;
-  }
+  if (hasSameName(left, right)) return MATCH_SCORES.sameName;
   const hasSameLastName = left.lastName === right.lastName;
   const hasSimilarFirstName =
     left.firstName.startsWith(right.firstName) || right.firstName.startsWith(left.firstName);
   const agreementCount =
     Number(hasSameLastName) + Number(hasSimilarFirstName) + Number(hasSameJersey(left, right));
   if (agreementCount >= 2) return MATCH_SCORES.similarName;
-  return hasSameLastName && left.firstName[0] === right.firstName[0]
-    ? MATCH_SCORES.sameInitial
+  const hasSameYear =
+    left.player.gradYear !== null && left.player.gradYear === right.player.gradYear;
+  return hasSameLastName && hasSameYear && left.firstName[0] === right.firstName[0]
+    ? MATCH_SCORES.sameInitialAndYear
     : MATCH_SCORES.none;
 }
 
@@ -100,11 +104,23 @@ export function findLikelyDuplicates(
   });
 }
 
+/** A jersey can change, so another jersey rules out a match only if the names differ too. */
+function hasConflictingDetails(left: Candidate, right: Candidate): boolean {
+  function hasConflict(field: 'jerseyNumber' | 'gradYear'): boolean {
+    const [leftValue, rightValue] = [left.player[field], right.player[field]];
+    return leftValue !== null && rightValue !== null && leftValue !== rightValue;
+  }
+  return hasConflict('gradYear') || (hasConflict('jerseyNumber') && !hasSameName(left, right));
+}
+
 function findUniqueMatch<T extends Candidate>(
   target: Candidate,
   candidates: readonly T[],
 ): T | undefined {
-  const matches = listBestMatches(target, candidates, MATCH_SCORES.sameInitial);
+  const compatibleCandidates = candidates.filter(
+    (candidate) => !hasConflictingDetails(target, candidate),
+  );
+  const matches = listBestMatches(target, compatibleCandidates, MATCH_SCORES.sameInitialAndYear);
   return matches.length === 1 ? matches[0] : undefined;
 }
 
