@@ -7,8 +7,16 @@ const SURNAME_PARTICLE_PATTERN = /^(da|de|del|di|dos|la|st\.?|van|von)$/i;
 /** A lost character, or UTF-8 that an earlier program read as Windows-1252 or Mac Roman. */
 const GARBLED_PATTERN = /\ufffd|\p{L}\?|\?\p{L}|[Â-Å][\u00a1-\u00bf‘-›ŒœŠšŸ]|â€|√|‚Ä/u;
 const NAME_PATTERN = /^['‘’"“]?\p{L}[\p{L}\p{M}\d .,'‘’`´"“”()‐‑–-]+$/u;
-const HEADING_PATTERN =
-  /:$|^coach |\b(roster|varsity|jv|team|season|school|(foot|basket|base|soft|volley)ball|soccer)\b|^(seniors|juniors|sophomores|freshmen|offense|defense|boys|girls|captains|coaches|managers)$/i;
+const HEADING_PATTERNS = [
+  /:$|^(coach|totals?) |\b20\d\d\b/i,
+  /\b(roster|varsity|jv|team|season|school|(foot|basket|base|soft|volley)ball|soccer)\b/i,
+  /^(names?|totals?|players|athletes|students|boys|girls|captains|coaches|managers)$/i,
+  /^(seniors|juniors|sophomores|freshmen)$/i,
+  /^(offense|defense|(offensive|defensive) \w+|[od]-line|linemen|special teams|specialists)$/i,
+  /^((quarter|running |corner)backs|linebackers|(wide )?receivers|tight ends|safeties|kickers)$/i,
+  /^(guards|forwards|centers|defenders|(mid|in|out)fielders|goalies|goalkeepers)$/i,
+  /^(pitchers|catchers|setters|hitters|sprinters|jumpers|throwers)$/i,
+];
 /** Initials such as TJ and AJ, and Roman numerals. NG and ST are words without a vowel. */
 const ABBREVIATION_PATTERN = /^(?!NG$|ST$)([B-DF-HJ-NP-TV-XZ]{2,3}|[AEO]J|II|III|IV)$/;
 
@@ -64,7 +72,7 @@ export function parseDisplayName(
 ): { displayName: string } | { errorCode: RosterErrorCode } {
   if (text === '') return { errorCode: 'missingName' };
   if (GARBLED_PATTERN.test(text)) return { errorCode: 'garbledName' };
-  if (HEADING_PATTERN.test(text)) return { errorCode: 'notAPlayer' };
+  if (HEADING_PATTERNS.some((pattern) => pattern.test(text))) return { errorCode: 'notAPlayer' };
   if (!NAME_PATTERN.test(text)) return { errorCode: 'invalidName' };
 
   const orderedName = reorderName(text.replace(/,$/, ''), isLastNameFirst);

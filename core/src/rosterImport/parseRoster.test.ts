@@ -39,6 +39,19 @@ test.each([
     'Eagles, 2026\n\nName\t#\tGrade\nSmith, John\t7\t11\n\t\t\nMüller, Ana\t23\t12\nTotal\t2',
   ],
   ['a repeated header', 'Name,#,Yr\nJohn Smith,7,JR\nYr,Name,#\nSR,Ana Müller,23'],
+  ['a "Players" title', 'Players,,,\nPos,Name,#,Grade\nQB,John Smith,7,11\nK,Ana Müller,23,12'],
+  ['totals after a number', '#,Name,Grade\n7,John Smith,11\n23,Ana Müller,12\n2,Total,'],
+  ['a note about a total', 'Note,Name,#,Grade\nTotal due,John Smith,7,11\n,Ana Müller,23,12'],
+  ['a Count column', 'Count,Name,#,Grade\n1,John Smith,7,11\n2,Ana Müller,23,12'],
+  [
+    'Full Name beside First Name',
+    'Full Name,First Name,#,Grade\nJohn Smith,John,7,11\nAna Müller,Ana,23,12',
+  ],
+  [
+    'a whole Name beside Last Name',
+    'Name;Last Name;#;Grade\nSmith, John;Smith;7;11\nMüller, Ana;Müller;23;12',
+  ],
+  ['letter grades beside Class', 'Name,#,Class,Grade\nJohn Smith,7,2028,A\nAna Müller,23,2027,B'],
   ['a row counter', '#,Name,Jersey #,Grade\n1,John Smith,7,11\n2,Ana Müller,23,12'],
   ['a Role column', 'Name,Role,#,Grade\nJohn Smith,Player,7,11\nAna Müller,Player,23,12'],
   ['two year columns', 'Name,#,Grade,Grad Year\nJohn Smith,7,A,2028\nAna Müller,23,12,'],
@@ -61,6 +74,7 @@ test.each([
   ['TJ O’NEIL-MCCOY JR\nMÜLLER, ANA\nAMY NG', ['TJ O’Neil-McCoy Jr', 'Ana Müller', 'Amy Ng']],
   ['JUAN CARLOS DE LA CRUZ\nJuan DE SOTO', ['Juan Carlos De La Cruz', 'Juan De Soto']],
   ['DeShawn van der Berg\n王伟\nJOÃO Nguyễn', ['DeShawn van der Berg', '王伟', 'João Nguyễn']],
+  ['Last,First\nSum,Kevin\nCount,Al', ['Kevin Sum', 'Al Count']],
   ['Robert "Bo" Smith\nPlayer 2', ['Robert "Bo" Smith', 'Player 2']],
 ])('reads the names in %j', (text, expectedNames) => {
   const players = expectedNames.map((name) => [name, null, null]);
@@ -136,6 +150,16 @@ test.each([
 ])('reports %j at row %s as %s', (text, rowNumber, errorCode) => {
   expect(parseText(text)).toEqual({ players: [], errors: [[rowNumber, errorCode]] });
 });
+
+test.each(['Players', 'Quarterbacks', 'OFFENSIVE LINE', 'Wide Receivers', 'Fall 2026'])(
+  'reports the subheading %s, and keeps the columns of the table',
+  (subheading) => {
+    expect(parseText(`Name,#,Grade\nJohn Smith,7,11\n${subheading},,\nAna Müller,23,12`)).toEqual({
+      players: [JOHN, ANA],
+      errors: [[3, 'notAPlayer']],
+    });
+  },
+);
 
 test('reports the rows above a header that was sorted into the middle', () => {
   const { errors } = parseText(`${'Bo Li,8\n'.repeat(6)}Name,#\nZed Orr,7`);

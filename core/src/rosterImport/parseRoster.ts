@@ -33,13 +33,20 @@ function hasValue(cell: RosterCell): boolean {
   return cell !== null && cell !== '';
 }
 
+/** Other words in the row may be a name, as in "Sum,Kevin". */
+function isTotalsRow(cells: readonly string[]): boolean {
+  const otherCells = cells.filter((cell) => !TOTALS_PATTERN.test(cell));
+  const mayHaveName = otherCells.some((cell) => /\p{L}/u.test(cell) && !/\d/.test(cell));
+  return otherCells.length < cells.length && !mayHaveName;
+}
+
 /** Numbers the rows, and drops empty rows and totals. */
 function listSourceRows(cellRows: CellRows): SourceRow[] {
   return cellRows.flatMap((rawCells, index) => {
     if (!rawCells.some(hasValue)) return [];
     const cells = rawCells.map(formatCell);
-    const firstValue = cells.find((cell) => !BLANK_PATTERN.test(cell));
-    return !firstValue || TOTALS_PATTERN.test(firstValue) ? [] : [{ rowNumber: index + 1, cells }];
+    const isBlank = cells.every((cell) => BLANK_PATTERN.test(cell));
+    return isBlank || isTotalsRow(cells) ? [] : [{ rowNumber: index + 1, cells }];
   });
 }
 

@@ -1,5 +1,6 @@
 /** Reads rows by the columns that a header row names. */
 import { readListRows, type ListOptions } from './listRows';
+import { parseGradYear } from './numberCells';
 import type { RosterError } from './parsedRoster';
 import {
   createRejectedRow,
@@ -30,7 +31,7 @@ type Header = (ColumnType | undefined)[];
 
 /** A header row and the rows up to the next one. */
 interface Section {
-  headerRowNumber: number;
+  headerRow: SourceRow;
   header: Header;
   rows: SourceRow[];
 }
@@ -72,12 +73,23 @@ function hasPlayerName(row: SourceRow, header: Header): boolean {
     .some((index) => row.cells[index] && !labels[index]);
 }
 
+function hasSingleValue({ cells }: SourceRow): boolean {
+  return cells.filter(Boolean).length === 1;
+}
+
+/** A lone "Players" may be a title above the real header, or a subheading below it. */
+function isSectionStart(row: SourceRow, currentSection: Section | undefined): boolean {
+  if (!isHeaderRow(row)) return false;
+  if (!currentSection || hasSingleValue(currentSection.headerRow)) return true;
+  return !hasSingleValue(row) && !hasPlayerName(row, currentSection.header);
+}
+
 function splitSections(rows: readonly SourceRow[]): Section[] {
   const sections: Section[] = [];
   for (const row of rows) {
     const section = sections.at(-1);
-    if (isHeaderRow(row) && !(section && hasPlayerName(row, section.header))) {
-      sections.push({ headerRowNumber: row.rowNumber, header: parseHeader(row), rows: [] });
+    if (isSectionStart(row, section)) {
+      sections.push({ headerRow: row, header: parseHeader(row), rows: [] });
     } else {
       section?.rows.push(row);
     }
@@ -85,20 +97,35 @@ function splitSections(rows: readonly SourceRow[]): Section[] {
   return sections;
 }
 
-function readSection({ header, rows }: Section, options: ListOptions): PlayerRow[] {
+/** Leaves out a First or Last column if the Name column includes its words in most rows. */
+function selectNameColumns({ header, rows }: Section): ColumnType[] {
+  const nameColumns = listNameColumns(header);
+  if (!nameColumns.includes('name')) return nameColumns;
+  const wholeNameRows = rows.filter(({ cells }) => {
+    const listWords = (type: ColumnType): string[] =>
+      normalizeName(cells[header.indexOf(type)] ?? '').split(' ');
+    return nameColumns.flatMap(listWords).every((word) => listWords('name').includes(word));
+  });
+  return wholeNameRows.length > rows.length / 2 ? ['name'] : nameColumns;
+}
+
+function readSection(section: Section, options: ListOptions): PlayerRow[] {
+  const { header, rows } = section;
   if (header.length === 1) return readListRows(rows, options);
 
-  const nameColumns = listNameColumns(header);
+  const nameColumns = selectNameColumns(section);
+  const isYear = (text: string): boolean => parseGradYear(text, options.schoolEndYear) !== null;
   // Beside a Jersey column, a "#" column is a row counter.
   const jerseyColumn = header.includes('jersey') ? 'jersey' : 'number';
   const playerRows = rows.map(({ rowNumber, cells }) => {
     if (cells.slice(header.length).some(Boolean)) return createRejectedRow(rowNumber, 'extraCells');
     const getCell = (type: ColumnType): string => cells[header.indexOf(type)] ?? '';
+    const yearTexts = YEAR_COLUMNS.map(getCell);
     return {
       rowNumber,
       nameText: nameColumns.map(getCell).join(' ').trim(),
       jerseyText: getCell(jerseyColumn),
-      yearText: YEAR_COLUMNS.map(getCell).find(Boolean) ?? '',
+      yearText: yearTexts.find(isYear) ?? yearTexts.find(Boolean) ?? '',
     };
   });
   const isAmbiguous = jerseyColumn === 'number' && hasSequentialJerseys(playerRows);
@@ -117,7 +144,7 @@ export function findHeaderError(rows: readonly SourceRow[]): RosterError | null 
   const section = sections.find(({ header }) =>
     header.some((type, index) => type && header.indexOf(type) !== index),
   );
-  return section ? { rowNumber: section.headerRowNumber, errorCode: 'duplicateColumn' } : null;
+  return section ? { rowNumber: section.headerRow.rowNumber, errorCode: 'duplicateColumn' } : null;
 }
 
 /** `rows` must include a header row. */
