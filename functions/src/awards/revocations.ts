@@ -29,19 +29,19 @@ export async function revokeAwardsOfGiver(
   giverMembershipId: string,
   now: number,
 ): Promise<void> {
-  const pageQuery = getCollection(db, getSeasonPath(seasonKey, 'awards'))
+  const awards = getCollection(db, getSeasonPath(seasonKey, 'awards'));
+  const { docs: awardKeys } = await awards
     .where('giverMembershipId', '==', giverMembershipId)
     .where('revokedAt', '==', null)
-    .limit(PAGE_SIZE);
+    .select()
+    .get();
 
-  let revokedCount: number;
-  do {
-    revokedCount = await db.runTransaction(async (transaction) => {
+  for (let index = 0; index < awardKeys.length; index += PAGE_SIZE) {
+    const references = awardKeys.slice(index, index + PAGE_SIZE).map(({ id }) => awards.doc(id));
+    await db.runTransaction(async (transaction) => {
       const team = (await transaction.get(getTeamReference(db, seasonKey.teamId))).data();
-      if (team?.activeSeasonId !== seasonKey.seasonId) return 0;
-      const page = await transaction.get(pageQuery);
-      writeRevocations(transaction, page.docs, now);
-      return page.size;
+      if (team?.activeSeasonId !== seasonKey.seasonId) return;
+      writeRevocations(transaction, await transaction.getAll(...references), now);
     });
-  } while (revokedCount === PAGE_SIZE);
+  }
 }
