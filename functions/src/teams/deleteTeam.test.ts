@@ -80,6 +80,17 @@ describe('a team with two seasons', () => {
       expect(membership.status).toBe('removed');
     });
 
+    test('a second call leaves the team document unchanged until its last commit', async () => {
+      const { revision } = await readTeam(backend, team);
+
+      await interruptAfterWrites(1, () => callAs(team.head));
+
+      expect((await readTeam(backend, team)).revision).toBe(revision);
+    });
+
+    test('a former member cannot complete the deletion', () =>
+      expectRefusal(callAs(player), 'notAllowed'));
+
     test('nobody can join', () =>
       expectRefusal(addMember(backend, team, 'player'), 'codeNotFound'));
 

@@ -3,9 +3,11 @@ import {
   getSettingsPath,
   getTeamPath,
   isHeadCoachRole,
+  listMembers,
   type CallableInput,
+  type TeamRecord,
 } from '@varsity99/core';
-import type { Firestore, Timestamp } from 'firebase-admin/firestore';
+import type { Firestore, QuerySnapshot, Timestamp } from 'firebase-admin/firestore';
 
 import { commitTeamChange, ignoreMissingTeam, type TeamChange } from './teamChange';
 import { requireCaller } from '../common/authorization';
@@ -17,13 +19,21 @@ import { detachMembership } from '../members/memberships';
 /** At the SDK's default of 500, a season of 75,000 awards and their posts takes five minutes. */
 const INITIAL_DELETES_PER_SECOND = 2000;
 
+function readJoinCodes(db: Firestore, teamId: string): Promise<QuerySnapshot<unknown>> {
+  return getCollection(db, getRootPath('joinCodes')).where('teamId', '==', teamId).get();
+}
+
+async function isDeactivated(db: Firestore, team: TeamRecord): Promise<boolean> {
+  return listMembers(team).length === 1 && (await readJoinCodes(db, team.id)).empty;
+}
+
 /** Ends the access of everyone but the head coach, and stops joins, triggers and rollovers. */
 async function deactivateTeam(change: TeamChange, userId: string): Promise<void> {
   const { db, team, batch } = change;
   const head = requireCaller(team, userId, isHeadCoachRole);
   const [memberships, joinCodes] = await Promise.all([
     getCollection(db, getTeamPath(team.id, 'memberships')).get(),
-    getCollection(db, getRootPath('joinCodes')).where('teamId', '==', team.id).get(),
+    readJoinCodes(db, team.id),
   ]);
   for (const membership of memberships.docs) {
     if (membership.id !== head.membershipId) detachMembership(change, membership.data());
@@ -81,7 +91,13 @@ export function handleDeleteTeam(
 ): Promise<void> {
   return ignoreMissingTeam(
     retryOnConflict(async () => {
-      await commitTeamChange(db, teamId, (change) => deactivateTeam(change, userId));
+      const team = (await getTeamReference(db, teamId).get()).data();
+      if (!team) return;
+      requireCaller(team, userId, isHeadCoachRole);
+      // A second deactivation would fail the last commit of a call that is still running.
+      if (!(await isDeactivated(db, team))) {
+        await commitTeamChange(db, teamId, (change) => deactivateTeam(change, userId));
+      }
       const { updateTime } = await getTeamReference(db, teamId).get();
       if (!updateTime) return;
       await deleteTeamHistory(db, teamId);
