@@ -2,6 +2,7 @@ import { getSeasonPath } from '@varsity99/core';
 import * as logger from 'firebase-functions/logger';
 
 import { storeFinalLeaderboards } from './storeFinalLeaderboards';
+import { storeSeasonLeaderboards } from './storeSeasonLeaderboards';
 import { giveAwards, giveAwardsAt } from '../../../tests/support/awardFixtures';
 import { createBackend } from '../../../tests/support/backend';
 import { deleteMemberEntry } from '../../../tests/support/deletionFixtures';
@@ -12,6 +13,7 @@ import {
   readSeason,
   SEASON_START,
 } from '../../../tests/support/seasonFixtures';
+import { countServerOperations } from '../../../tests/support/serverOperations';
 import { addUnclaimedPlayers, markRemoved } from '../../../tests/support/teamFixtures';
 import { getLedgerReference } from '../stats/ledger';
 
@@ -176,4 +178,17 @@ test('a failing team is logged, stops none of 12 others, and is retried by the n
   await ledgerSnapshot.ref.set(ledgerSnapshot.data());
   await runSchedule('2026-10-06T05:15Z');
   expect(await listLeaderboards(backend, team)).toHaveLength(1);
+});
+
+test('a week without awards reads no ledger', async () => {
+  const players = await addUnclaimedPlayers(backend, team, 5);
+  await giveAwards(backend, team, players, { createdAt: Date.parse('2026-10-05T17:00Z') });
+  await storeSeasonLeaderboards(backend.db, team, Date.parse('2026-10-12T05:10Z'));
+
+  const { readCount } = await countServerOperations(() =>
+    storeSeasonLeaderboards(backend.db, team, Date.parse('2026-10-13T05:10Z')),
+  );
+
+  // The team, the season and the query for an award.
+  expect(readCount).toBe(3);
 });

@@ -1,7 +1,9 @@
 import {
   getDayEnd,
+  getDayStart,
   getSeasonPath,
   getTeamDate,
+  getWeekStartDate,
   shiftDate,
   type ScoredAward,
   type SeasonKey,
@@ -26,6 +28,18 @@ import { parseLedgerAwards } from '../stats/ledger';
 const MAX_DAYS_PER_COMMIT = 60;
 
 type AwardsByMembershipId = Map<string, ScoredAward[]>;
+
+async function hasAwardSince(
+  { db, transaction, seasonKey }: SeasonContext,
+  startsAt: number,
+): Promise<boolean> {
+  const awards = await transaction.get(
+    getCollection(db, getSeasonPath(seasonKey, 'awards'))
+      .where('createdAt', '>=', Timestamp.fromMillis(startsAt))
+      .limit(1),
+  );
+  return !awards.empty;
+}
 
 /** Omits a deleted player, whose ledger can outlive their membership for a moment. */
 async function readAwardsByMembershipId(context: SeasonContext): Promise<AwardsByMembershipId> {
@@ -63,8 +77,12 @@ async function writeDueLeaderboards(context: SeasonContext): Promise<boolean> {
   let { nextRolloverAt } = season;
   if (nextRolloverAt === null || nextRolloverAt > now) return false;
 
-  const awardsByMembershipId = await readAwardsByMembershipId(context);
   let date = getTeamDate(nextRolloverAt - 1, timeZone);
+  // A season can stay open and idle for years, and must not read every ledger each day.
+  const isIdle = !(await hasAwardSince(context, getDayStart(getWeekStartDate(date), timeZone)));
+  const awardsByMembershipId: AwardsByMembershipId = isIdle
+    ? new Map()
+    : await readAwardsByMembershipId(context);
   for (let dayCount = 0; dayCount < MAX_DAYS_PER_COMMIT && nextRolloverAt <= now; dayCount++) {
     for (const period of listPeriodsOfDate(date, timeZone)) {
       if (period.endsAt === nextRolloverAt) writeLeaderboard(context, period, awardsByMembershipId);
