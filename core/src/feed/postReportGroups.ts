@@ -6,7 +6,7 @@ export interface PostReportGroup {
   key: string;
   seasonId: string;
   postId: string;
-  /** Newest first. */
+  /** Each reporter's last report, newest first. */
   reports: [PostReport, ...PostReport[]];
 }
 
@@ -14,11 +14,14 @@ export interface PostReportGroup {
 export function groupPostReports(reports: readonly PostReport[]): PostReportGroup[] {
   const groupsByKey = new Map<string, PostReportGroup>();
   for (const report of [...reports].sort((left, right) => right.createdAt - left.createdAt)) {
-    const { seasonId, postId } = report;
+    const { seasonId, postId, reporterMembershipId } = report;
     const key = `${seasonId}/${postId}`;
     const group = groupsByKey.get(key);
-    if (group) group.reports.push(report);
-    else groupsByKey.set(key, { key, seasonId, postId, reports: [report] });
+    const isRepeated = group?.reports.some(
+      (other) => other.reporterMembershipId === reporterMembershipId,
+    );
+    if (!group) groupsByKey.set(key, { key, seasonId, postId, reports: [report] });
+    else if (!isRepeated) group.reports.push(report);
   }
   return [...groupsByKey.values()];
 }
