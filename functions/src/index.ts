@@ -15,6 +15,7 @@ import { handleRegenerateCodes } from './codes/regenerateCodes';
 import { createCallable } from './common/callable';
 import { storeFinalLeaderboards } from './leaderboards/storeFinalLeaderboards';
 import { handleChangeRole } from './members/changeRole';
+import { handleDeleteUnclaimedPlayer } from './members/deleteUnclaimedPlayer';
 import { handleImportPlayers } from './members/importPlayers';
 import { handleJoinTeam } from './members/joinTeam';
 import { handleLeaveTeam } from './members/leaveTeam';
@@ -53,6 +54,11 @@ export const transferTeamOwnership = createCallable(
 );
 export const regenerateCodes = createCallable('regenerateCodes', handleRegenerateCodes);
 export const changeRole = createCallable('changeRole', handleChangeRole);
+export const deleteUnclaimedPlayer = createCallable(
+  'deleteUnclaimedPlayer',
+  handleDeleteUnclaimedPlayer,
+  BULK_OPTIONS,
+);
 export const importPlayers = createCallable('importPlayers', handleImportPlayers);
 export const joinTeam = createCallable('joinTeam', handleJoinTeam);
 export const leaveTeam = createCallable('leaveTeam', handleLeaveTeam);

@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { handleRestoreMember } from '../../functions/src/members/restoreMember';
 import { readRevocationTimes, writeAwards } from '../support/awardFixtures';
-import { addMember, createTestTeam, markRemoved, readMember } from '../support/teamFixtures';
+import {
+  addMember,
+  addUnclaimedPlayers,
+  createTestTeam,
+  markRemoved,
+  readMember,
+  readTeam,
+} from '../support/teamFixtures';
 import { expectText } from './support/assertions';
 import { fillField, tapControl } from './support/gestures';
 import { launchIntoSettings, launchIntoTab } from './support/navigation';
@@ -57,6 +64,29 @@ test('a removed staff member’s awards can be revoked later', async () => {
 
   await expectText('Awards from Coach Park were revoked');
   expect(await readRevocationTimes(backend, awards)).toEqual([expect.any(Number)]);
+});
+
+test('the head coach deletes a removed player who has no account', async () => {
+  const [importedPlayer] = await addUnclaimedPlayers(backend, team, 1);
+  await markRemoved(backend, team, importedPlayer);
+  await launchIntoSettings(team.head, 'Team Settings', 'Players');
+  await tapControl('Removed (1)', 'radio');
+  await tapControl('Delete Player 001');
+  await tapControl('Delete player');
+
+  await expectText('Player 001 was deleted');
+  expect((await readTeam(backend, team)).membersById).not.toHaveProperty(
+    importedPlayer.membershipId,
+  );
+});
+
+test('a removed player with an account has no Delete button', async () => {
+  await markRemoved(backend, team, player);
+  await launchIntoSettings(team.head, 'Team Settings', 'Players');
+  await tapControl('Removed (1)', 'radio');
+
+  await screen.findByLabelText('Restore Jordan Lee');
+  expect(screen.queryByLabelText('Delete Jordan Lee')).toBeNull();
 });
 
 test('the head coach removes a player and restores them', async () => {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getTeamPath } from '@varsity99/core';
 
-import { giveAwards, readRevocationTimes } from '../support/awardFixtures';
+import { giveAwards, listPosts, readRevocationTimes } from '../support/awardFixtures';
 import { addPostReport } from '../support/postReportFixtures';
 import { closeSeason } from '../support/seasonFixtures';
 import { addMember, createTestTeam, readMember, readTeam } from '../support/teamFixtures';
@@ -63,7 +63,7 @@ describe('reported posts', () => {
     );
   }
 
-  async function expectOnlyDismissal(expectedNote) {
+  async function expectDismissalWithoutRevoke(expectedNote) {
     await openReportedPosts();
     await expectText(expectedNote);
     expect(screen.queryByText('Revoke award')).toBeNull();
@@ -86,11 +86,22 @@ describe('reported posts', () => {
     expect(await backend.listRecords(getTeamPath(team.teamId, 'postReports'))).toEqual([]);
   });
 
-  test('a closed season’s post can only be dismissed', async () => {
+  test('a closed season’s post can be dismissed, but not revoked', async () => {
     await addPostReport(backend, team, player, awards[0].id);
     await closeSeason(backend, team, Date.now());
 
-    await expectOnlyDismissal(/Its season has ended/);
+    await expectDismissalWithoutRevoke(/Its season has ended/);
+  });
+
+  test('the head coach removes a reported note from a closed season', async () => {
+    await addPostReport(backend, team, player, awards[0].id, 'private');
+    await closeSeason(backend, team, Date.now());
+    await openReportedPosts();
+    await tapControl('Remove note');
+    await tapControl('Remove');
+
+    await expectText('Nothing to review');
+    expect(await listPosts(backend, team)).toMatchObject([{ note: null }]);
   });
 
   test('a badge post can only be dismissed', async () => {
@@ -106,6 +117,6 @@ describe('reported posts', () => {
     });
     await addPostReport(backend, team, player, 'badge');
 
-    await expectOnlyDismissal('A badge can’t be taken back.');
+    await expectDismissalWithoutRevoke('A badge can’t be taken back.');
   });
 });

@@ -1,4 +1,4 @@
-import { isHeadCoachRole, isStaffRole, type Member } from '@varsity99/core';
+import { hasAccount, isHeadCoachRole, isStaffRole, type Member } from '@varsity99/core';
 import type { ReactElement } from 'react';
 
 import { colors, tints } from '../../theme';
@@ -13,7 +13,7 @@ import { useCurrentTeam } from '../stores/team/currentTeam';
 import { getText } from '../translations';
 import { formatPlayerDetails } from '../translations/formats';
 
-export type MemberAction = 'edit' | 'remove' | 'restore' | 'revoke';
+export type MemberAction = 'edit' | 'remove' | 'restore' | 'revoke' | 'delete';
 
 interface ManagedMemberItemProps {
   member: Member;
@@ -21,7 +21,7 @@ interface ManagedMemberItemProps {
 }
 
 function RemovedMemberActions({ member, onAction }: ManagedMemberItemProps): ReactElement {
-  const { activeSeasonId } = useCurrentTeam().team;
+  const { team } = useCurrentTeam();
   const name = member.displayName;
   const canRejoin = member.removalReason === 'left';
   return (
@@ -41,12 +41,20 @@ function RemovedMemberActions({ member, onAction }: ManagedMemberItemProps): Rea
           onPress={() => onAction('remove')}
         />
       )}
-      {!canRejoin && isStaffRole(member.role) && activeSeasonId !== null && (
+      {!canRejoin && isStaffRole(member.role) && team.activeSeasonId !== null && (
         <AppButton
           variant="destructive"
           label={getText('members.revoke')}
           accessibilityLabel={getText('members.revokeLabel', { name })}
           onPress={() => onAction('revoke')}
+        />
+      )}
+      {!hasAccount(team, member) && (
+        <AppButton
+          variant="destructive"
+          label={getText('common.delete')}
+          accessibilityLabel={getText('members.deleteLabel', { name })}
+          onPress={() => onAction('delete')}
         />
       )}
     </ButtonRow>

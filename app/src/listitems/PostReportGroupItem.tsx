@@ -1,4 +1,9 @@
-import { findMember, type FeedPost, type PostReportGroup } from '@varsity99/core';
+import {
+  findMember,
+  type CallableInput,
+  type FeedPost,
+  type PostReportGroup,
+} from '@varsity99/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -21,6 +26,8 @@ import { useCurrentTeam } from '../stores/team/currentTeam';
 import { useCallable } from '../stores/useCallable';
 import { getText } from '../translations';
 import { formatShortDate } from '../translations/formats';
+
+type ReportAction = CallableInput<'resolvePostReport'>['action'];
 
 function PostSummary({ post }: { post: FeedPost | null }): ReactElement {
   const { team } = useCurrentTeam();
@@ -49,9 +56,10 @@ export function PostReportGroupItem({ group }: { group: PostReportGroup }): Reac
   const { team } = useCurrentTeam();
   const postResult = useReportedPost(group);
   const resolvePostReport = useCallable('resolvePostReport');
-  const [action, setAction] = useState<'revoke' | 'dismiss' | null>(null);
+  const [action, setAction] = useState<ReportAction | null>(null);
   const post = postResult.data;
   const canRevoke = post?.postType === 'award' && group.seasonId === team.activeSeasonId;
+  const hasNote = post?.postType === 'award' && post.note !== null;
 
   return (
     <Card>
@@ -86,6 +94,13 @@ export function PostReportGroupItem({ group }: { group: PostReportGroup }): Reac
           label={getText('postReports.dismiss.open')}
           onPress={() => setAction('dismiss')}
         />
+        {hasNote && (
+          <AppButton
+            variant="destructive"
+            label={getText('postReports.removeNote.open')}
+            onPress={() => setAction('removeNote')}
+          />
+        )}
         {canRevoke && (
           <AppButton
             variant="destructive"
@@ -101,7 +116,7 @@ export function PostReportGroupItem({ group }: { group: PostReportGroup }): Reac
             count: post?.playerMembershipIds.length ?? 1,
           })}
           confirmLabel={getText(`postReports.${action}.confirm`)}
-          isDestructive={action === 'revoke'}
+          isDestructive={action !== 'dismiss'}
           sendRequest={() =>
             resolvePostReport({ teamId: team.id, reportId: group.reports[0].id, action })
           }

@@ -76,6 +76,23 @@ export function RestoreMemberDialog({ member, onClose }: MemberDialogProps): Rea
   );
 }
 
+export function DeletePlayerDialog({ member, onClose }: MemberDialogProps): ReactElement {
+  const { membershipId, displayName: name } = member;
+  const teamId = useCurrentTeam().team.id;
+  const deleteUnclaimedPlayer = useCallable('deleteUnclaimedPlayer');
+  return (
+    <RequestDialog
+      title={getText('members.deleteTitle', { name })}
+      message={getText('members.deleteMessage')}
+      confirmLabel={getText('members.deleteConfirm')}
+      isDestructive
+      sendRequest={() => deleteUnclaimedPlayer({ teamId, membershipId })}
+      successMessage={getText('members.deleted', { name })}
+      onClose={onClose}
+    />
+  );
+}
+
 export function StaffRoleDialog({ member, onClose }: MemberDialogProps): ReactElement {
   const teamId = useCurrentTeam().team.id;
   const changeRole = useCallable('changeRole');

@@ -71,6 +71,7 @@ export const CALLABLE_SCHEMAS = {
     shouldRevokeAwards: v.nullish(v.boolean(), false),
   }),
   restoreMember: v.object(memberKeyEntries),
+  deleteUnclaimedPlayer: v.object(memberKeyEntries),
   /** Also withdraws the caller's claim request. */
   leaveTeam: v.object({ teamId: idSchema }),
   /** The client generates each `membershipId`, so that a retry adds each player once. */
@@ -95,7 +96,7 @@ export const CALLABLE_SCHEMAS = {
   resolvePostReport: v.object({
     teamId: idSchema,
     reportId: idSchema,
-    action: v.picklist(['revoke', 'dismiss']),
+    action: v.picklist(['revoke', 'removeNote', 'dismiss']),
   }),
 
   endSeason: v.object(seasonKeyEntries),

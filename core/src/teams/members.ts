@@ -36,10 +36,13 @@ export function listActiveStaff(team: TeamMembers): Member[] {
   return listMembers(team).filter(({ role, status }) => isStaffRole(role) && status === 'active');
 }
 
+export function hasAccount(team: TeamMembers, { membershipId }: Member): boolean {
+  return Object.values(team.membershipIdByUserId).includes(membershipId);
+}
+
 /** Lists the active players that a coach added and no account has claimed. */
 export function listUnclaimedPlayers(team: TeamMembers): Member[] {
-  const claimedIds = new Set(Object.values(team.membershipIdByUserId));
-  return listActivePlayers(team).filter((player) => !claimedIds.has(player.membershipId));
+  return listActivePlayers(team).filter((player) => !hasAccount(team, player));
 }
 
 /** Lists today's players for an active season, and the roster at closing for a closed one. */

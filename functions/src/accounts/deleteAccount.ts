@@ -1,15 +1,14 @@
-import { getRootPath, getSeasonPath, getTeamPath, type Membership } from '@varsity99/core';
+import { getRootPath, type Membership } from '@varsity99/core';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { getAccountLimitsReference } from './accountLimits';
-import { deleteInPages } from './deleteInPages';
-import { deletePlayerSeasonData, removeFromGroups } from './deletePlayerData';
+import { deleteMembership } from './deleteMembership';
 import { requireNonOwner } from '../common/authorization';
 import type { CallContext } from '../common/callable';
 import { getCollection, getCollectionGroup } from '../common/collections';
 import { hasErrorCode } from '../common/errors';
 import { withdrawClaimRequest } from '../members/claimRequests';
-import { detachMembership, getMembershipReference } from '../members/memberships';
+import { detachMembership } from '../members/memberships';
 import { commitTeamChange, ignoreMissingTeam } from '../teams/teamChange';
 
 /** Lists the caller's active, removed and detached memberships in all teams. */
@@ -35,24 +34,6 @@ function detachFromTeam(db: Firestore, membership: Membership): Promise<void> {
     detachMembership(change, membership);
     if (team.createdBy === membership.userId) teamUpdates.createdBy = null;
   });
-}
-
-/** Deletes a detached membership and its data. The awards that a staff member gave stay. */
-async function deleteMembership(db: Firestore, { id, teamId, role }: Membership): Promise<void> {
-  const seasons = await getCollection(db, getTeamPath(teamId, 'seasons')).get();
-  for (const season of seasons.docs) {
-    if (role === 'player') await deletePlayerSeasonData(db, season.data(), id);
-    // The reaction trigger corrects each post's reactionCount.
-    const reactions = getCollection(
-      db,
-      getSeasonPath({ teamId, seasonId: season.id }, 'reactions'),
-    );
-    await deleteInPages(reactions.where('membershipId', '==', id));
-  }
-  if (role === 'player') await removeFromGroups(db, teamId, id);
-  const reports = getCollection(db, getTeamPath(teamId, 'postReports'));
-  await deleteInPages(reports.where('reporterMembershipId', '==', id));
-  await getMembershipReference(db, teamId, id).delete();
 }
 
 async function deleteUser({ db, auth, userId }: CallContext): Promise<void> {

@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { getSeasonPath, getTeamPath } from '@varsity99/core';
 
 import { handleResolvePostReport } from './resolvePostReport';
-import { giveAwards, readRevocationTimes } from '../../../tests/support/awardFixtures';
+import {
+  giveAwards,
+  listAwards,
+  listPosts,
+  readRevocationTimes,
+} from '../../../tests/support/awardFixtures';
 import { createBackend, expectRefusal } from '../../../tests/support/backend';
 import { testRefusedCallers } from '../../../tests/support/callableTests';
 import { addPostReport } from '../../../tests/support/postReportFixtures';
@@ -73,11 +78,14 @@ test.each([
   expect(await listReportIds()).toEqual([]);
 });
 
-test.each(['revoke', 'dismiss'])('%s deletes the report of a deleted post', async (action) => {
-  await resolveReport(team.head, await writeReport(randomUUID()), action);
+test.each(['revoke', 'removeNote', 'dismiss'])(
+  '%s deletes the report of a deleted post',
+  async (action) => {
+    await resolveReport(team.head, await writeReport(randomUUID()), action);
 
-  expect(await listReportIds()).toEqual([]);
-});
+    expect(await listReportIds()).toEqual([]);
+  },
+);
 
 test('a badge post can only be dismissed', async () => {
   const id = `${player.membershipId}_alpha`;
@@ -93,7 +101,7 @@ test('a badge post can only be dismissed', async () => {
   expect(await listReportIds()).toEqual([]);
 });
 
-test("a closed season's post can only be dismissed", async () => {
+test("a closed season's post cannot be revoked", async () => {
   const { awards, reportId } = await giveReportedAward();
   await closeSeason(backend, team);
 
@@ -102,6 +110,21 @@ test("a closed season's post can only be dismissed", async () => {
 
   expect(await listReportIds()).toEqual([]);
   expect(await readRevocationTimes(backend, awards)).toEqual([null]);
+});
+
+test("removeNote erases a closed season's note from the post and its awards, and keeps the points", async () => {
+  const players = await addUnclaimedPlayers(backend, team, 6);
+  const [award] = await giveAwards(backend, team, players, { note: 'Passed the retake' });
+  const reportId = await writeReport(award.id);
+  await closeSeason(backend, team);
+
+  await resolveReport(team.head, reportId, 'removeNote');
+
+  expect(await listPosts(backend, team)).toMatchObject([{ note: null, points: 10 }]);
+  expect(await listAwards(backend, team)).toMatchObject(
+    Array(6).fill({ note: null, revokedAt: null }),
+  );
+  expect(await listReportIds()).toEqual([]);
 });
 
 test('a call for a resolved report changes nothing', async () => {

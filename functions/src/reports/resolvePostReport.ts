@@ -13,29 +13,38 @@ import type { CallContext } from '../common/callable';
 import { getCollection } from '../common/collections';
 import { createRefusal } from '../common/errors';
 
-async function revokeReportedPost(
+/** `removeNote` changes no points, so a closed season allows it. */
+async function changeReportedPost(
   { db, now }: CallContext,
   transaction: Transaction,
   team: TeamRecord,
   { seasonId, postId }: PostReport,
+  action: 'revoke' | 'removeNote',
 ): Promise<void> {
   const seasonKey = { teamId: team.id, seasonId };
-  const posts = getCollection(db, getSeasonPath(seasonKey, 'feedPosts'));
-  const post = (await transaction.get(posts.doc(postId))).data();
+  const postReference = getCollection(db, getSeasonPath(seasonKey, 'feedPosts')).doc(postId);
+  const post = (await transaction.get(postReference)).data();
   if (!post) return;
   if (post.postType === 'badge') {
     throw createRefusal('invalidInput', `action must be dismiss for badge post ${postId}`);
   }
-  requireActiveSeason(team, seasonId);
 
   const awards = getCollection(db, getSeasonPath(seasonKey, 'awards'));
   const snapshots = await Promise.all(
     post.recipients.map(({ awardId }) => transaction.get(awards.doc(awardId))),
   );
-  writeRevocations(transaction, snapshots, now);
+  if (action === 'revoke') {
+    requireActiveSeason(team, seasonId);
+    writeRevocations(transaction, snapshots, now);
+    return;
+  }
+  transaction.update(postReference, { note: null });
+  for (const { exists, ref } of snapshots) {
+    if (exists) transaction.update(ref, { note: null });
+  }
 }
 
-/** Deletes every report of the reported post. `revoke` also revokes all the awards in the post. */
+/** Applies `action` to the reported post and all its awards, and deletes every report of it. */
 export function handleResolvePostReport(
   context: CallContext,
   { teamId, reportId, action }: CallableInput<'resolvePostReport'>,
@@ -50,7 +59,7 @@ export function handleResolvePostReport(
     const postReports = await transaction.get(
       reports.where('seasonId', '==', report.seasonId).where('postId', '==', report.postId),
     );
-    if (action === 'revoke') await revokeReportedPost(context, transaction, team, report);
+    if (action !== 'dismiss') await changeReportedPost(context, transaction, team, report, action);
     for (const snapshot of postReports.docs) transaction.delete(snapshot.ref);
   });
 }

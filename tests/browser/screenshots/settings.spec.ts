@@ -4,7 +4,12 @@ import { listTutorialCards } from '@varsity99/core';
 import { TEST_LOGINS } from '../../../dev/seed/testLogins';
 import { giveAwards } from '../../support/awardFixtures';
 import { addPostReport } from '../../support/postReportFixtures';
-import { addMember, createTestTeam, markRemoved } from '../../support/teamFixtures';
+import {
+  addMember,
+  addUnclaimedPlayers,
+  createTestTeam,
+  markRemoved,
+} from '../../support/teamFixtures';
 import { captureScreen, captureSteps } from '../support/captureScreen';
 import { backend } from '../support/demoBackend';
 import { fillField, signInAs, tapControl, tapControls } from '../support/gestures';
@@ -70,6 +75,23 @@ test('reported posts, removed staff and seasons', async ({ page }) => {
       [['End it'], 'head/between-seasons', 'Between seasons'],
       [[/Fall 2026/], 'head/closed-season', 'read-only'],
       [['Start next season', 'Select all'], 'head/start-season', 'Remove graduates'],
+    ],
+    team,
+  );
+});
+
+test('a removed player without an account', async ({ page }) => {
+  const team = await createTestTeam(backend);
+  const [player] = await addUnclaimedPlayers(backend, team, 1);
+  await markRemoved(backend, team, player);
+  await signInAs(page, team.head);
+  await tapControls(page, 'Settings', /^Team Settings/, 'Players');
+  await tapControl(page, 'Removed (1)', 'radio');
+  await captureSteps(
+    page,
+    [
+      [[], 'head/removed-players', 'Player 001'],
+      [['Delete Player 001'], 'head/delete-player', 'erased from every season'],
     ],
     team,
   );

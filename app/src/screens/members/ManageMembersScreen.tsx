@@ -12,6 +12,7 @@ import { KeyboardSafeView } from '../../components/layout/KeyboardSafeView';
 import { Fill, Row } from '../../components/layout/Row';
 import { ManagedMemberItem, type MemberAction } from '../../listitems/ManagedMemberItem';
 import {
+  DeletePlayerDialog,
   RemoveMemberDialog,
   RestoreMemberDialog,
   RevokeGiverDialog,
@@ -28,6 +29,7 @@ const DIALOG_BY_ACTION = {
   remove: RemoveMemberDialog,
   restore: RestoreMemberDialog,
   revoke: RevokeGiverDialog,
+  delete: DeletePlayerDialog,
 };
 
 /** Lists the staff or the players, according to its route. */
