@@ -14,7 +14,7 @@ import {
 } from '../support/teamFixtures';
 import { fillField, tapControl } from './support/gestures';
 import { launchIntoTab } from './support/navigation';
-import { backend, launchApp } from './support/phone';
+import { backend, launchApp, quitApp } from './support/phone';
 
 const resolveClaimRequests = backend.bindCallable(
   'resolveClaimRequests',
@@ -97,6 +97,15 @@ describe('the requester', () => {
 
     await tapControl(/^Skip/);
     expect(await screen.findByText('Eagles Football')).toBeVisible();
+  });
+
+  test('an acceptance while the app is closed shows the tutorial at the next start', async () => {
+    const { account } = await submitClaim();
+    await quitApp();
+    await submitDecision(account, 'link');
+    await launchApp();
+
+    expect(await screen.findByText('How It Works')).toBeVisible();
   });
 
   test('a declined request says so, and leads back to Join Team', async () => {

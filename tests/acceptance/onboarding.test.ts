@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { getRootPath } from '@varsity99/core';
 
 import { addUnclaimedPlayers, createTestTeam } from '../support/teamFixtures';
-import { fillField, openTab, submitJoin, submitSignUp, tapControl } from './support/gestures';
+import {
+  fillField,
+  openTab,
+  submitJoin,
+  submitNewTeam,
+  submitSignUp,
+  tapControl,
+} from './support/gestures';
 import { launchIntoTab } from './support/navigation';
 import { backend, launchApp } from './support/phone';
 
@@ -17,11 +24,7 @@ test('acceptance 1: a new team shows both codes, and its empty Roster shows the 
   await launchApp();
   await submitSignUp();
   await tapControl(/Create a team \(coach\)/);
-  await fillField('Team name', 'Eagles Football');
-  await tapControl('Football', 'radio');
-  await fillField('Your name', 'Coach Rivera');
-  await tapControl(/OVR Full/, 'radio');
-  await tapControl('Create team');
+  await submitNewTeam();
 
   const playerCode = (await screen.findByLabelText(/^Player code:/)).props.children;
   expect(await screen.findByLabelText(/^Staff code:/)).toHaveTextContent(JOIN_CODE);

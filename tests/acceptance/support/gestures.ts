@@ -49,3 +49,11 @@ export async function submitJoin(code) {
   await fillField('Your name', 'Jordan Lee');
   await tapControl('Join team');
 }
+
+export async function submitNewTeam() {
+  await fillField('Team name', 'Eagles Football');
+  await tapControl('Football', 'radio');
+  await fillField('Your name', 'Coach Rivera');
+  await tapControl(/OVR Full/, 'radio');
+  await tapControl('Create team');
+}

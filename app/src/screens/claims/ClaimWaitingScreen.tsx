@@ -10,7 +10,7 @@ import { PlayerDetailsItem } from '../../listitems/PlayerDetailsItem';
 import { ConfirmDialog } from '../../modals/ConfirmDialog';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOwnClaimRequests } from '../../stores/claims/useClaimRequests';
-import { useOpenAcceptedTeam } from '../../stores/claims/useOpenAcceptedTeam';
+import { useOpenTeamOnMembership } from '../../stores/session/useNewTeam';
 import { useAction } from '../../stores/useAction';
 import { useCallable } from '../../stores/useCallable';
 import { getText } from '../../translations';
@@ -24,7 +24,7 @@ export function ClaimWaitingScreen({
   const requests = useOwnClaimRequests();
   const request = requests.data?.find((candidate) => candidate.teamId === teamId);
   const [isConfirming, setIsConfirming] = useState(false);
-  useOpenAcceptedTeam(teamId);
+  useOpenTeamOnMembership(teamId, 'joined');
 
   // The listener can deliver a new request after joinTeam has replied.
   const [hasLoadedRequest, setHasLoadedRequest] = useState(false);

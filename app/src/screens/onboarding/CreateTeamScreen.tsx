@@ -16,7 +16,7 @@ import { SportChips } from '../../components/team/SportChips';
 import { TierPicker } from '../../components/team/TierPicker';
 import { DiscardGuard } from '../../modals/DiscardGuard';
 import { getDeviceTimeZone } from '../../services/deviceTimeZone';
-import { useSession } from '../../stores/session/useSession';
+import { useOpenNewTeam, useOpenTeamOnMembership } from '../../stores/session/useNewTeam';
 import { useAction } from '../../stores/useAction';
 import { useCallable } from '../../stores/useCallable';
 import { getText } from '../../translations';
@@ -40,17 +40,19 @@ function createDefaultValues(): v.InferInput<typeof formSchema> {
 
 export function CreateTeamScreen(): ReactElement {
   const createTeam = useCallable('createTeam');
-  const openTeam = useSession((session) => session.openTeam);
+  const openNewTeam = useOpenNewTeam('created');
   const [defaultValues] = useState(createDefaultValues);
   const { control, handleSubmit, formState } = useForm({
     resolver: standardSchemaResolver(formSchema),
     defaultValues,
   });
+  // The team may be created although the reply is lost.
+  useOpenTeamOnMembership(defaultValues.teamId, 'created');
 
   const submitAction = useAction(
     handleSubmit(async (values) => {
       const { teamId } = await createTeam({ ...values, timeZone: getDeviceTimeZone() });
-      openTeam(teamId, 'created');
+      openNewTeam(teamId);
     }),
   );
 

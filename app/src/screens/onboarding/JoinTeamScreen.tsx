@@ -13,7 +13,7 @@ import { Card } from '../../components/layout/Card';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { DiscardGuard } from '../../modals/DiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
-import { useSession } from '../../stores/session/useSession';
+import { useOpenNewTeam } from '../../stores/session/useNewTeam';
 import { useAction, type ErrorCode } from '../../stores/useAction';
 import { useCallable } from '../../stores/useCallable';
 import { getText } from '../../translations';
@@ -34,7 +34,7 @@ const CODE_FIELD_ERROR_CODES: readonly ErrorCode[] = [
 export function JoinTeamScreen({ navigation, route }: ScreenProps<'JoinTeam'>): ReactElement {
   const linkedCode = route.params?.code;
   const joinTeam = useCallable('joinTeam');
-  const openTeam = useSession((session) => session.openTeam);
+  const openNewTeam = useOpenNewTeam('joined');
   const { control, handleSubmit, setError, setValue, resetField, formState } = useForm({
     resolver: standardSchemaResolver(joinFormSchema),
     defaultValues: {
@@ -65,7 +65,7 @@ export function JoinTeamScreen({ navigation, route }: ScreenProps<'JoinTeam'>): 
         staffRole: role === 'player' ? null : role,
       });
       if (membershipId === null) setRequestedTeamId(teamId);
-      else openTeam(teamId, 'joined');
+      else openNewTeam(teamId);
     }),
     (errorCode) => {
       const isCodeError = CODE_FIELD_ERROR_CODES.includes(errorCode);

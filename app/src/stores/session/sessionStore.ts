@@ -11,6 +11,8 @@ interface AccountSession {
   /** Null when the account has no team, and undefined until that is known. */
   teamId: string | null | undefined;
   teamEntry: TeamEntry;
+  /** Whether `teamId` was null when it was last known, also before a restart. */
+  hadNoTeam: boolean;
   /** Keys the navigator, so that joining the team that is already open also leaves the form. */
   openTeamCallCount: number;
   /** The teams of the last known active memberships. One that drops out has its cache erased. */
@@ -40,6 +42,7 @@ export const SIGNED_OUT_SESSION: AccountSession = {
   account: null,
   teamId: undefined,
   teamEntry: 'returned',
+  hadNoTeam: false,
   openTeamCallCount: 0,
   knownTeamIds: [],
   viewedSeasonId: null,
@@ -57,6 +60,7 @@ export function createSessionStore(): StoreApi<SessionState> {
       set((state) => ({
         teamId,
         teamEntry,
+        hadNoTeam: teamId === null,
         openTeamCallCount: state.openTeamCallCount + 1,
         teamName: null,
         viewedSeasonId: null,

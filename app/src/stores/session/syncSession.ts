@@ -15,13 +15,19 @@ const PENDING_SIGN_OUT_KEY = 'pendingSignOut';
 const savedSessionSchema = v.object({
   account: v.object({ userId: v.string(), email: v.string() }),
   teamId: v.optional(v.string()),
+  hadNoTeam: v.boolean(),
   knownTeamIds: v.array(v.string()),
 });
 
-function saveSession({ account, teamId, knownTeamIds }: SessionState): void {
+function saveSession({ account, teamId, hadNoTeam, knownTeamIds }: SessionState): void {
+  if (!account) return;
   // "No team" is saved as unknown: a coach may accept a claim request while the app is closed.
-  if (account)
-    void writeCache(SESSION_CACHE_KEY, { account, teamId: teamId ?? undefined, knownTeamIds });
+  void writeCache(SESSION_CACHE_KEY, {
+    account,
+    teamId: teamId ?? undefined,
+    hadNoTeam,
+    knownTeamIds,
+  });
 }
 
 function readPendingSignOut(): Promise<string | null> {

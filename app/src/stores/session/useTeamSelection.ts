@@ -48,21 +48,19 @@ function detectTeamLoss({ session }: Stores, memberships: readonly Membership[])
     session.setState({ lostTeam: { teamName } });
 }
 
-/** For a user without a team, opens one to which a coach has just admitted or restored them. */
+/** For a user without a team, opens one that they have just created, joined or been restored to. */
 function openGainedTeam(
   { session }: Stores,
   memberships: readonly Membership[],
   previousMemberships: readonly Membership[],
 ): void {
-  // Create Team opens a head coach's new team itself, on its codes.
-  const membership = memberships.find(
-    ({ status, role }) => status === 'active' && !isHeadCoachRole(role),
-  );
+  const membership = memberships.find(({ status }) => status === 'active');
   const { teamId, openTeam } = session.getState();
   if (teamId !== null || !membership) return;
 
   const wasMember = previousMemberships.some(({ id }) => id === membership.id);
-  openTeam(membership.teamId, wasMember ? 'returned' : 'joined');
+  const firstEntry = isHeadCoachRole(membership.role) ? 'created' : 'joined';
+  openTeam(membership.teamId, wasMember ? 'returned' : firstEntry);
   session.setState({ lostTeam: null });
 }
 
@@ -70,7 +68,6 @@ function openGainedTeam(
 export function useTeamSelection(userId: string): LiveResult<string | null> {
   const stores = useStores();
   const teamId = useSession((session) => session.teamId);
-  const openTeam = useSession((session) => session.openTeam);
   const memberships = useOwnMemberships();
   const user = useLiveQuery(teamId === undefined ? queryUser(userId) : null);
   const previousMembershipsRef = useRef<Membership[]>([]);
@@ -86,8 +83,10 @@ export function useTeamSelection(userId: string): LiveResult<string | null> {
   useEffect(() => {
     if (memberships.data === undefined || user.data === undefined) return;
     const activeTeamIds = listActiveTeamIds(memberships.data);
-    openTeam(activeTeamIds.find((id) => id === user.data?.lastTeamId) ?? activeTeamIds[0] ?? null);
-  }, [openTeam, memberships.data, user.data]);
+    const lastTeamId = activeTeamIds.find((id) => id === user.data?.lastTeamId);
+    const { hadNoTeam, openTeam } = stores.session.getState();
+    openTeam(lastTeamId ?? activeTeamIds[0] ?? null, hadNoTeam ? 'joined' : 'returned');
+  }, [stores, memberships.data, user.data]);
 
   return { ...memberships, data: teamId, errorCode: memberships.errorCode ?? user.errorCode };
 }
