@@ -1,12 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { addDays } from 'date-fns/addDays';
 
 import { saveAwardBatch, revokeOwnAwards } from '../../app/src/data/awards';
 import { RequestError } from '../../app/src/data/errors';
 import { addUnclaimedPlayers, createTestTeam, listSortedIds } from '../support/teamFixtures';
 import { fillField, openTab, tapControl } from './support/gestures';
 import { launchIntoTab } from './support/navigation';
+import { resumeFromBackground } from './support/operatingSystem';
 import { backend } from './support/phone';
+import { resetPhoneClock, setPhoneClock } from './support/phoneClock';
 import { listAwards, listRecipientIds } from '../support/awardFixtures';
 import { readSettingsList, writeSettingsList } from '../support/settingsFixtures';
 import { writeStats } from '../support/statsFixtures';
@@ -40,6 +42,13 @@ async function armPreset() {
 
 function tapPlayer({ displayName }) {
   return tapControl(`Award +2 Morning lift to ${displayName}`);
+}
+
+function dropNextReply() {
+  saveAwardBatch.mockImplementationOnce(async (...args) => {
+    await actualAwards.saveAwardBatch(...args);
+    throw new RequestError('timeout');
+  });
 }
 
 function waitForAwardedRows(rowCount) {
@@ -92,10 +101,7 @@ test('taps made while another is in flight are neither blocked nor lost', async 
 });
 
 test('case 13: Retry on a row whose reply was lost leaves one award', async () => {
-  saveAwardBatch.mockImplementationOnce(async (...args) => {
-    await actualAwards.saveAwardBatch(...args);
-    throw new RequestError('timeout');
-  });
+  dropNextReply();
   await armPreset();
   await tapPlayer(players[0]);
   await screen.findByText('+2 not confirmed');
@@ -124,10 +130,7 @@ test('a failed award can be retried after its row is filtered out and the preset
 });
 
 test('a second tap on a row whose reply was lost does not award twice', async () => {
-  saveAwardBatch.mockImplementationOnce(async (...args) => {
-    await actualAwards.saveAwardBatch(...args);
-    throw new RequestError('timeout');
-  });
+  dropNextReply();
   await armPreset();
   await tapPlayer(players[0]);
   await screen.findByText('1 award not confirmed');
@@ -135,6 +138,22 @@ test('a second tap on a row whose reply was lost does not award twice', async ()
 
   await waitForAwardedRows(1);
   expect(await listAwards(backend, team)).toHaveLength(1);
+});
+
+test('a tap on the day after a lost reply gives a new award', async () => {
+  dropNextReply();
+  await armPreset();
+  await tapPlayer(players[0]);
+  await screen.findByText('1 award not confirmed');
+  setPhoneClock(addDays(Date.now(), 1).toISOString());
+  resumeFromBackground();
+  await screen.findByRole('button', { name: 'Award Player 002' });
+  await tapControl('+2 Morning lift', 'radio');
+  await tapPlayer(players[0]);
+
+  await waitForAwardedRows(1);
+  resetPhoneClock();
+  expect(await listAwards(backend, team)).toHaveLength(2);
 });
 
 test('a tap that fails while another tab is open shows a toast', async () => {
@@ -208,12 +227,8 @@ describe('the preset is disarmed', () => {
   });
 
   test('when the app goes to the background', async () => {
-    await launchIntoTab(team.head, 'Roster');
-    await screen.findByText('+2 Morning lift');
-    AppState.addEventListener.mockClear();
-    await tapControl('+2 Morning lift', 'radio');
-    await screen.findByText(ARMED_HINT);
-    for (const [, listener] of AppState.addEventListener.mock.calls) listener('background');
+    await armPreset();
+    resumeFromBackground();
     await expectDisarmed();
   });
 

@@ -1,6 +1,11 @@
 import { parseInstant } from '../../support/scoringFixtures';
 
-afterEach(() => jest.spyOn(Date, 'now').mockRestore());
+/** The Admin SDK computes its deadlines from `Date.now`, so call this before using `backend`. */
+export function resetPhoneClock() {
+  jest.spyOn(Date, 'now').mockRestore();
+}
+
+afterEach(resetPhoneClock);
 
 /**
  * Freezes `Date.now` at `time` for the rest of the test. Once a test file has launched the app, do

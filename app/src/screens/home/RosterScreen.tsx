@@ -14,7 +14,6 @@ import { RosterFilterBar } from '../../components/roster/RosterFilterBar';
 import { RosterList } from '../../components/roster/RosterList';
 import { RosterSearchBar } from '../../components/roster/RosterSearchBar';
 import { useRootNavigation } from '../../navigation/routes';
-import { isFailedAward } from '../../stores/awards/quickAward';
 import { useQuickAwards, type QuickAwarding } from '../../stores/awards/useQuickAwards';
 import { useRosterFilter } from '../../stores/roster/useRosterFilter';
 import { useRosterMode } from '../../stores/roster/useRosterMode';
@@ -58,7 +57,7 @@ export function RosterScreen(): ReactElement {
   const awarding = useQuickAwards(() => {
     if (!navigation.isFocused()) showToast({ message: getText('quickAward.failedToast') });
   });
-  const failedAwards = awarding.quickAwards.filter(isFailedAward);
+  const { failedAwards } = awarding;
 
   return (
     <>

@@ -17,6 +17,8 @@ export interface QuickAward {
   player: NamedMember;
   preset: Preset;
   tappedAt: number;
+  /** When `state` last changed, to the minute. */
+  updatedAt: number;
   /** The player's award count before this tap, including earlier taps that stats may lack. */
   priorAwardCount: number;
   attempts: AwardAttempts;

@@ -13,13 +13,18 @@ import { useCurrentTeam } from '../team/currentTeam';
 import { useShowToast } from '../toastStore';
 import { attemptRequest, createErrorToast } from '../useAction';
 import { useStableCallback } from '../useStableCallback';
-import { isFailedAward, type QuickAward, type QuickAwardState } from './quickAward';
+import {
+  isFailedAward,
+  type FailedAward,
+  type QuickAward,
+  type QuickAwardState,
+} from './quickAward';
 import { useAwardLimit } from './useAwardLimit';
 import { useRevokeAwards } from './useRevokeAwards';
 import { createAwardAttempts, useSaveAward } from './useSaveAward';
 
-/** Arming a preset again within this time shows who has it already. */
-const AWARDED_RETENTION_MS = millisecondsInHour;
+/** How long a tap shows on its row. A tap on the same player after that is a new award. */
+const ROW_RETENTION_MS = millisecondsInHour;
 
 export interface QuickAwardActions {
   retryAward: (quickAward: QuickAward) => void;
@@ -28,8 +33,10 @@ export interface QuickAwardActions {
 }
 
 export interface QuickAwarding {
-  /** The season's recent and unresolved taps, oldest first. */
+  /** The season's recent taps, oldest first. */
   quickAwards: QuickAward[];
+  /** The season's failed taps, however old. */
+  failedAwards: FailedAward[];
   awardPlayer: (player: RatedPlayer, preset: Preset) => void;
   /** Has a constant identity. */
   actions: QuickAwardActions;
@@ -45,17 +52,16 @@ export function useQuickAwards(onFailure: () => void): QuickAwarding {
   const revokeAwards = useRevokeAwards();
   const showToast = useShowToast();
   const [allAwards, setAllAwards] = useState<QuickAward[]>([]);
-  const quickAwards = allAwards.filter(
-    (award) => award.seasonId === season.id && isRetained(award),
-  );
+  const seasonAwards = allAwards.filter((award) => award.seasonId === season.id);
+  const quickAwards = seasonAwards.filter(isRecent);
 
-  function isRetained({ state, tappedAt }: QuickAward): boolean {
-    return state.status !== 'awarded' || now - tappedAt < AWARDED_RETENTION_MS;
+  function isRecent({ updatedAt }: QuickAward): boolean {
+    return now - updatedAt < ROW_RETENTION_MS;
   }
 
   function setAwardState({ id }: QuickAward, state: QuickAwardState): void {
     setAllAwards((awards) =>
-      awards.map((award) => (award.id === id ? { ...award, state } : award)),
+      awards.map((award) => (award.id === id ? { ...award, state, updatedAt: now } : award)),
     );
   }
 
@@ -102,11 +108,15 @@ export function useQuickAwards(onFailure: () => void): QuickAwarding {
       player,
       preset,
       tappedAt: Date.now(),
+      updatedAt: now,
       priorAwardCount: Math.max(player.stats.awardCount, ...sentAwardCounts),
       attempts: createAwardAttempts(),
       state: { status: 'pending' },
     };
-    setAllAwards((awards) => [...awards.filter(isRetained), award]);
+    setAllAwards((awards) => [
+      ...awards.filter((earlier) => isRecent(earlier) || isFailedAward(earlier)),
+      award,
+    ]);
     void sendAward(award);
   });
   const retryAward = useStableCallback(sendAward);
@@ -133,7 +143,7 @@ export function useQuickAwards(onFailure: () => void): QuickAwarding {
     () => ({ retryAward, undoAward, dismissAward }),
     [retryAward, undoAward, dismissAward],
   );
-  return { quickAwards, awardPlayer, actions };
+  return { quickAwards, failedAwards: seasonAwards.filter(isFailedAward), awardPlayer, actions };
 }
 
 function announceResult(result: 'awarded' | 'failed' | 'undone', { player }: QuickAward): void {
