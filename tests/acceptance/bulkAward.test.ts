@@ -67,6 +67,20 @@ describe('with a group selected', () => {
     expect(await screen.findByText('Player 001, Player 002, Player 003')).toBeVisible();
   });
 
+  test('a custom award ends the selection', async () => {
+    await tapControl('Custom award');
+    await tapControl('Award 5 points');
+
+    expect(await screen.findByRole('button', { name: 'Award Player 001' })).toBeVisible();
+  });
+
+  test('leaving the form asks before it discards the selection', async () => {
+    await tapControl('Custom award');
+    await tapControl('Back');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   test('selected players whom a search hides are counted', async () => {
     await fillField('Search players', '001');
 

@@ -71,6 +71,14 @@ test('the share text has the code and the link', async () => {
   expect(message).toContain(`varsity99://join/${team.playerCode}`);
 });
 
+test('a share sheet that fails to open shows a message', async () => {
+  jest.spyOn(Share, 'share').mockRejectedValue(new Error('No activity'));
+  await openTeamCodes();
+  await tapControl('Share player code');
+
+  expect(await screen.findByText(/^Couldn’t open sharing/)).toBeOnTheScreen();
+});
+
 test('the staff code is hidden during and after a projection, until it is asked for', async () => {
   await openTeamCodes();
   await screen.findByText(team.staffCode);

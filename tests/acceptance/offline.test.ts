@@ -84,6 +84,16 @@ test('a cold start with every connection stalled shows the cache, then reconcile
   expect(await screen.findByText('Led the warm-up')).toBeVisible();
 });
 
+test('saved data has a banner until a stalled connection responds', async () => {
+  const banner = 'Weak connection – showing saved data';
+  await loadFeedAndRoster();
+  await restartWithStalledNetwork();
+
+  expect(await screen.findByText(banner)).toBeVisible();
+  network.restore();
+  await waitFor(() => expect(screen.queryByText(banner)).toBeNull());
+});
+
 test('sign-out does not wait for a stalled Auth start, and persists after Auth responds', async () => {
   await loadFeedAndRoster();
   await restartWithStalledNetwork();

@@ -5,6 +5,8 @@ import { useStores } from './storesContext';
 export interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
+  /** Stays until the user acts on it or closes it. */
+  isPersistent?: boolean;
 }
 
 export interface ToastState {

@@ -25,7 +25,11 @@ export async function attemptRequest(
 export function createErrorToast(errorCode: ErrorCode, onRetry?: () => void): Toast {
   const message = getText(`errors.${errorCode}`);
   if (!onRetry || !isRetryableError(errorCode)) return { message };
-  return { message, action: { label: getText('common.retry'), onPress: onRetry } };
+  return {
+    message,
+    action: { label: getText('common.retry'), onPress: onRetry },
+    isPersistent: true,
+  };
 }
 
 export interface Action<TArgs extends unknown[]> {

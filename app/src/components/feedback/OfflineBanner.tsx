@@ -4,15 +4,18 @@ import { StyleSheet } from 'react-native';
 import { Notice } from './Notice';
 import { spacing } from '../../../theme';
 import { useIsOffline } from '../../stores/deviceStore';
+import { useHasStaleData } from '../../stores/live/useHasStaleData';
 import { getText } from '../../translations';
 
 export function OfflineBanner(): ReactElement | null {
-  if (!useIsOffline()) return null;
+  const isOffline = useIsOffline();
+  const hasStaleData = useHasStaleData();
+  if (!isOffline && !hasStaleData) return null;
   return (
     <Notice
       tone="warning"
       icon="cloud-off-outline"
-      message={getText('common.offlineBanner')}
+      message={getText(isOffline ? 'common.offlineBanner' : 'common.staleDataBanner')}
       style={styles.banner}
     />
   );

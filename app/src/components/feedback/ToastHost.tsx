@@ -3,7 +3,8 @@ import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { cornerRadius, touchTargetSize, typography } from '../../../theme';
-import { useToastState } from '../../stores/toastStore';
+import { useToastState, type Toast } from '../../stores/toastStore';
+import { getText } from '../../translations';
 import { KeyboardSafeOverlay } from '../layout/KeyboardSafeOverlay';
 
 const MESSAGE_DURATION_MS = 4000;
@@ -11,6 +12,11 @@ const ACTION_DURATION_MS = 8000;
 
 /** Avoids the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 68;
+
+function getDurationMs({ isPersistent, action }: Toast): number {
+  if (isPersistent) return Infinity;
+  return action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
+}
 
 export function ToastHost(): ReactElement | null {
   const { toast, toastId, dismissToast } = useToastState();
@@ -26,7 +32,7 @@ export function ToastHost(): ReactElement | null {
         <Snackbar
           key={toastId}
           visible
-          duration={toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+          duration={getDurationMs(toast)}
           action={
             toast.action && {
               ...toast.action,
@@ -35,6 +41,8 @@ export function ToastHost(): ReactElement | null {
             }
           }
           onDismiss={() => dismissToast(toast)}
+          onIconPress={toast.isPersistent ? () => dismissToast(toast) : undefined}
+          iconAccessibilityLabel={getText('common.dismissMessage')}
           wrapperStyle={styles.wrapper}
           style={styles.snackbar}
         >

@@ -42,6 +42,11 @@ export function BulkAwardBar({
     if (preset) await submitAward({ ...getPresetContent(preset), membershipIds });
   });
 
+  function openAwardForm(): void {
+    navigation.navigate('AwardPoints', { membershipIds });
+    mode.resetMode();
+  }
+
   return (
     <View style={styles.bar}>
       <SelectionBar
@@ -73,7 +78,7 @@ export function BulkAwardBar({
           icon="tune-variant"
           label={getText('roster.customAward')}
           isDisabled={count === 0}
-          onPress={() => navigation.navigate('AwardPoints', { membershipIds })}
+          onPress={openAwardForm}
         />
       )}
     </View>

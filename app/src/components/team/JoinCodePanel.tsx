@@ -7,6 +7,7 @@ import { createJoinLink } from '../../services/joinLinks';
 import { useNow } from '../../stores/deviceStore';
 import { useCurrentTeam } from '../../stores/team/currentTeam';
 import { useJoinCode } from '../../stores/team/useJoinCode';
+import { useShowToast } from '../../stores/toastStore';
 import { getText } from '../../translations';
 import { formatLongDate } from '../../translations/formats';
 import { AppButton } from '../base/AppButton';
@@ -17,6 +18,7 @@ import { FieldFrame } from '../forms/FieldFrame';
 
 function ShareableCode({ joinCode }: { joinCode: JoinCode }): ReactElement {
   const { team } = useCurrentTeam();
+  const showToast = useShowToast();
   const { code, codeType, expiresAt } = joinCode;
   const label = getText(`codes.label.${codeType}`);
   const message = getText(`codes.shareMessage.${codeType}`, {
@@ -24,6 +26,11 @@ function ShareableCode({ joinCode }: { joinCode: JoinCode }): ReactElement {
     code,
     link: createJoinLink(code),
   });
+
+  function shareCode(): void {
+    Share.share({ message }).catch(() => showToast({ message: getText('codes.shareFailed') }));
+  }
+
   return (
     <>
       <FieldFrame
@@ -36,7 +43,7 @@ function ShareableCode({ joinCode }: { joinCode: JoinCode }): ReactElement {
         variant="secondary"
         icon="share-variant"
         label={getText(`codes.shareLabel.${codeType}`)}
-        onPress={() => Share.share({ message })}
+        onPress={shareCode}
       />
     </>
   );

@@ -37,6 +37,9 @@ export function AwardPointsScreen({ route }: ScreenProps<'AwardPoints'>): ReactE
     form.setValue('membershipIds', recipientIds);
     return form.handleSubmit(submitAward)();
   });
+  // An unconfirmed award may have been saved, and only this form can retry it without a duplicate.
+  const isUnconfirmed = submitAction.isPending || (isSubmitted && recipients.length > 0);
+  const hasChanges = awardForm.hasTypedNote || recipients.length > 1 || isUnconfirmed;
 
   return (
     <ScrollScreen
@@ -67,7 +70,7 @@ export function AwardPointsScreen({ route }: ScreenProps<'AwardPoints'>): ReactE
         />
       </Card>
       <AwardContentFields {...awardForm} />
-      <DiscardGuard hasChanges={awardForm.hasTypedNote} shouldClose={isSaved} />
+      <DiscardGuard hasChanges={hasChanges} shouldClose={isSaved} />
     </ScrollScreen>
   );
 }
