@@ -79,7 +79,8 @@ describe('a coach', () => {
 
     expect(await screen.findAllByRole('button', { name: /^Add Player/ })).toHaveLength(3);
     expect(screen.getByRole('button', { name: /^Add Player 004/ })).toBeDisabled();
-    await tapControl('Add Player 003. Last individual award: 12 days ago');
+    // It reads 13 if midnight has passed since the stats were written.
+    await tapControl(/^Add Player 003\. Last individual award: 1[23] days ago$/);
     await expectSubmittedRecipients(players.slice(2, 4));
     expect(await screen.findByText('4 of 5 recognized this week')).toBeVisible();
   });

@@ -2,6 +2,7 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { getTeamDate, getWeekStartDate, shiftDate } from '@varsity99/core';
 
 import { storeSeasonLeaderboards } from '../../functions/src/leaderboards/storeSeasonLeaderboards';
+import { writeAwards } from '../support/awardFixtures';
 import { createScoredAward, parseInstant } from '../support/scoringFixtures';
 import { addLedgerAwards } from '../support/statsFixtures';
 import {
@@ -21,9 +22,11 @@ import { createGroup, writeSettingsList } from '../support/settingsFixtures';
 let team;
 let viewer;
 
-function addPoints(player, time, points, overrides = {}) {
+/** The ledger holds the award before its document exists, so the trigger changes nothing. */
+async function addPoints(player, time, points, overrides = {}) {
   const award = createScoredAward(time, points, overrides);
-  return addLedgerAwards(backend, team, player, [award], award.createdAt);
+  const [id] = await addLedgerAwards(backend, team, player, [award], award.createdAt);
+  await writeAwards(backend, team, [player], { ...award, id, batchId: id });
 }
 
 function listRowLabels(container = screen) {

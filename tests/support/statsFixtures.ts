@@ -16,13 +16,14 @@ import { writePlayerStats } from '../../functions/src/stats/writePlayerStats';
 
 /**
  * Adds `scoredAwards` to a player's ledger, and writes the stats and badges as of `now`. It stores
- * no award document, so no trigger recomputes them at the real time.
+ * no award document, so no trigger recomputes them at the real time. Returns the awards' ids.
  */
 export function addLedgerAwards(backend, team, player, scoredAwards, now = Date.now()) {
   return runSeasonTransaction(backend.db, team, now, async (context) => {
     const ledger = await readLedger(backend.db, team, player.membershipId);
     const addedAwards = Object.fromEntries(scoredAwards.map((award) => [randomUUID(), award]));
     writePlayerStats(context, ledger, { ...parseLedgerAwards(ledger), ...addedAwards });
+    return Object.keys(addedAwards);
   });
 }
 
