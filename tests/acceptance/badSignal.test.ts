@@ -23,8 +23,8 @@ beforeEach(async () => {
   player = await addMember(backend, team, 'player', { displayName: 'Jordan Lee' });
 });
 
-async function openEmptyFeed() {
-  await network.launchApp({ account: team.head });
+async function openEmptyFeed(launchOptions) {
+  await network.launchApp({ account: team.head, ...launchOptions });
   await screen.findByText(/^No recognition yet/);
 }
 
@@ -98,8 +98,9 @@ test('a form edited after a lost reply saves nothing more, and says what was sav
   expect(await listAwards(backend, team)).toMatchObject([{ points: 5 }]);
 });
 
-test('leaving the form after a lost reply asks first', async () => {
+test('leaving the form after a lost reply asks first, also without a note', async () => {
   await submitWithLostReply();
+  await fillField('Note (optional)', '');
   await tapControl('Back');
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
@@ -153,7 +154,7 @@ test('the feed resynchronizes when airplane mode ends', async () => {
 });
 
 test('a return from the background replaces an unresponsive listener connection', async () => {
-  await openEmptyFeed();
+  await openEmptyFeed({ shouldResync: false });
   network.proxies.firestore.stallOpenRequests(LISTEN_STREAM);
   await giveAwards(backend, team, [player], { note: NOTE });
   resumeFromBackground();

@@ -15,7 +15,7 @@ function isStreamResponsive(db) {
 /**
  * Reopens the listeners of `db` periodically, until the returned function is called. On the
  * emulator, a listener that starts during a commit can miss that commit for good. An unresponsive
- * stream is left alone, so recovery from a network fault remains the app's job.
+ * stream is not reopened, although the probe can make the SDK notice it.
  */
 export function startListenerResync(db) {
   let isStopped = false;

@@ -32,8 +32,8 @@ export function setUpNetwork() {
 
   return {
     proxies,
-    launchApp: ({ account, services } = {}) =>
-      launchApp({ account, ports, services: { connectivity, ...services } }),
+    launchApp: ({ services, ...options } = {}) =>
+      launchApp({ ...options, ports, services: { connectivity, ...services } }),
     /** Unlike airplane mode, these faults leave the phone reporting a connection. */
     refuse: () => callProxies('refuse'),
     stall: () => callProxies('stall'),

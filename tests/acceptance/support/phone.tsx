@@ -53,7 +53,7 @@ afterEach(async () => {
 /**
  * Renders the real App with a new Firebase client, and returns its services. A second call in one
  * test is a restart. `ports` can point at proxies, and `services` overrides the fakes. A caller
- * that counts reads or requests sets `shouldResync` to false.
+ * that counts requests, or tests how the app reconnects, sets `shouldResync` to false.
  */
 export async function launchApp({ account, ports, services: overrides, shouldResync = true } = {}) {
   await quitApp();
