@@ -62,3 +62,14 @@ test('offline feed and award form', async ({ page, context }) => {
   await openTab(page, 'Feed');
   await captureScreen(page, 'head/offline-feed', /^Offline/, CURRENT_COLORS);
 });
+
+test('failed award and saved data on a weak connection', async ({ page }) => {
+  await signInAs(page, TEST_LOGINS.head);
+  await openTab(page, 'Roster');
+  await tapControl(page, /^Award [A-Z]/);
+  await page.route(/firestore|\/documents/, (route) => route.abort());
+  await tapControl(page, 'Award 5 points');
+  await captureScreen(page, 'head/failed-award', 'Retry', CURRENT_COLORS);
+  await page.reload();
+  await captureScreen(page, 'head/weak-connection', /^Weak connection/, CURRENT_COLORS);
+});
