@@ -61,6 +61,23 @@ describe('suggestClaimMatches', () => {
     expect(suggestClaimMatches([request], players)).toEqual([null]);
   });
 
+  test('suggests no sibling when the year rules out the same name', () => {
+    const siblings = [
+      createPlayer('Jalen Brooks', '4', 2027),
+      createPlayer('Jaden Brooks', '5', 2028),
+    ];
+
+    expect(suggestClaimMatches([createPlayer('Jalen Brooks', null, 2028)], siblings)).toEqual([
+      null,
+    ]);
+  });
+
+  test('tells two players with the same name apart by year', () => {
+    const namesakes = [createPlayer('Bo Li', null, 2027), createPlayer('Bo Li', null, 2030)];
+
+    expect(suggestClaimMatches([{ ...namesakes[1] }], namesakes)).toEqual([namesakes[1]]);
+  });
+
   test('suggests a player for the closest request only', () => {
     const requests = [createPlayer('Mike Ortega', '65'), createPlayer('Michael Ortega')];
 

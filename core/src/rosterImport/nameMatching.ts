@@ -117,10 +117,10 @@ function findUniqueMatch<T extends Candidate>(
   target: Candidate,
   candidates: readonly T[],
 ): T | undefined {
-  const compatibleCandidates = candidates.filter(
+  // Ranking comes first, so that a conflict never promotes the second-best match, often a sibling.
+  const matches = listBestMatches(target, candidates, MATCH_SCORES.sameInitialAndYear).filter(
     (candidate) => !hasConflictingDetails(target, candidate),
   );
-  const matches = listBestMatches(target, compatibleCandidates, MATCH_SCORES.sameInitialAndYear);
   return matches.length === 1 ? matches[0] : undefined;
 }
 
