@@ -8,9 +8,9 @@ const SURNAME_PARTICLE_PATTERN = /^(da|de|del|di|dos|la|st\.?|van|von)$/i;
 const GARBLED_PATTERN = /\ufffd|\p{L}\?|\?\p{L}|[Â-Å][\u00a1-\u00bf‘-›ŒœŠšŸ]|â€|√|‚Ä/u;
 const NAME_PATTERN = /^['‘’"“]?\p{L}[\p{L}\p{M}\d .,'‘’`´"“”()‐‑–-]+$/u;
 const HEADING_PATTERNS = [
-  /:$|^(coach|totals?) |\b20\d\d\b/i,
+  /:$|^coach |\b(20\d\d|(sub)?totals?)\b/i,
   /\b(roster|varsity|jv|team|season|school|(foot|basket|base|soft|volley)ball|soccer)\b/i,
-  /^(names?|totals?|players|athletes|students|boys|girls|captains|coaches|managers)$/i,
+  /^((player|athlete|student)s?|boys|girls|captains|coaches|managers)$/i,
   /^(seniors|juniors|sophomores|freshmen)$/i,
   /^(offense|defense|(offensive|defensive) \w+|[od]-line|linemen|special teams|specialists)$/i,
   /^((quarter|running |corner)backs|linebackers|(wide )?receivers|tight ends|safeties|kickers)$/i,

@@ -41,6 +41,12 @@ test.each([
   ['a repeated header', 'Name,#,Yr\nJohn Smith,7,JR\nYr,Name,#\nSR,Ana Müller,23'],
   ['a "Players" title', 'Players,,,\nPos,Name,#,Grade\nQB,John Smith,7,11\nK,Ana Müller,23,12'],
   ['totals after a number', '#,Name,Grade\n7,John Smith,11\n23,Ana Müller,12\n2,Total,'],
+  [
+    'totals beside other words',
+    'Name,#,Grade\nJohn Smith,7,11\nAna Müller,23,12\nGrand Total,2,N/A',
+  ],
+  ['totals that end with "players"', 'John Smith,7,2028\nAna Müller,23,2027\nTotal,2,players'],
+  ['a count that ends with "players"', 'John Smith,7,2028\nAna Müller,23,2027\nCount,2,players'],
   ['a note about a total', 'Note,Name,#,Grade\nTotal due,John Smith,7,11\n,Ana Müller,23,12'],
   ['a Count column', 'Count,Name,#,Grade\n1,John Smith,7,11\n2,Ana Müller,23,12'],
   [
@@ -74,6 +80,10 @@ test.each([
   ['TJ O’NEIL-MCCOY JR\nMÜLLER, ANA\nAMY NG', ['TJ O’Neil-McCoy Jr', 'Ana Müller', 'Amy Ng']],
   ['JUAN CARLOS DE LA CRUZ\nJuan DE SOTO', ['Juan Carlos De La Cruz', 'Juan De Soto']],
   ['DeShawn van der Berg\n王伟\nJOÃO Nguyễn', ['DeShawn van der Berg', '王伟', 'João Nguyễn']],
+  ['Name,\nJohn Smith,Player\nBo Li,Manager', ['John Smith', 'Bo Li']],
+  ['Pos,Name\nQB,John Smith\nName\nBo Li', ['John Smith', 'Bo Li']],
+  ['Player\nJohn Smith\nPlayer\nBo Li', ['John Smith', 'Bo Li']],
+  ['Name,Note\nJohn Smith 3rd,Total due', ['John Smith 3rd']],
   ['Last,First\nSum,Kevin\nCount,Al', ['Kevin Sum', 'Al Count']],
   ['Robert "Bo" Smith\nPlayer 2', ['Robert "Bo" Smith', 'Player 2']],
 ])('reads the names in %j', (text, expectedNames) => {

@@ -22,6 +22,8 @@ const MAX_CELL_LENGTH = 100;
 const MAX_COLUMN_COUNT = 500;
 const TOTALS_PATTERN =
   /^((grand |sub|team )?totals?\b.*|(count|sum)[: \d]*|\d+ (players|athletes)( total)?)$/i;
+const TOTAL_LABEL_PATTERN = /^(grand |sub|team )?totals?( players| athletes)?[: \d]*$/i;
+const QUANTITY_PATTERN = /^(\P{L}+|players|athletes|.*: ?\d+)$/iu;
 const BLANK_PATTERN = /^[-–—]*$/;
 
 function formatCell(cell: RosterCell): string {
@@ -33,11 +35,13 @@ function hasValue(cell: RosterCell): boolean {
   return cell !== null && cell !== '';
 }
 
-/** Other words in the row may be a name, as in "Sum,Kevin". */
-function isTotalsRow(cells: readonly string[]): boolean {
-  const otherCells = cells.filter((cell) => !TOTALS_PATTERN.test(cell));
-  const mayHaveName = otherCells.some((cell) => /\p{L}/u.test(cell) && !/\d/.test(cell));
-  return otherCells.length < cells.length && !mayHaveName;
+/** Beside other words, a label may be a name or a note, as in "Sum,Kevin" and "Total due,Bo Li". */
+function isTotalsRow(values: readonly string[]): boolean {
+  if (TOTAL_LABEL_PATTERN.test(values[0] ?? '')) return true;
+  const otherValues = values.filter((value) => !TOTALS_PATTERN.test(value));
+  return (
+    otherValues.length < values.length && otherValues.every((value) => QUANTITY_PATTERN.test(value))
+  );
 }
 
 /** Numbers the rows, and drops empty rows and totals. */
@@ -45,8 +49,8 @@ function listSourceRows(cellRows: CellRows): SourceRow[] {
   return cellRows.flatMap((rawCells, index) => {
     if (!rawCells.some(hasValue)) return [];
     const cells = rawCells.map(formatCell);
-    const isBlank = cells.every((cell) => BLANK_PATTERN.test(cell));
-    return isBlank || isTotalsRow(cells) ? [] : [{ rowNumber: index + 1, cells }];
+    const values = cells.filter((cell) => !BLANK_PATTERN.test(cell));
+    return values.length === 0 || isTotalsRow(values) ? [] : [{ rowNumber: index + 1, cells }];
   });
 }
 

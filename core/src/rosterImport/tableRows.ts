@@ -73,15 +73,18 @@ function hasPlayerName(row: SourceRow, header: Header): boolean {
     .some((index) => row.cells[index] && !labels[index]);
 }
 
-function hasSingleValue({ cells }: SourceRow): boolean {
-  return cells.filter(Boolean).length === 1;
+/** A lone "Players" may be a title above the real header, or a subheading below it. */
+function isPlayersHeading(row: SourceRow): boolean {
+  return row.cells.filter(Boolean).length === 1 && parseHeader(row).includes('player');
 }
 
-/** A lone "Players" may be a title above the real header, or a subheading below it. */
 function isSectionStart(row: SourceRow, currentSection: Section | undefined): boolean {
   if (!isHeaderRow(row)) return false;
-  if (!currentSection || hasSingleValue(currentSection.headerRow)) return true;
-  return !hasSingleValue(row) && !hasPlayerName(row, currentSection.header);
+  if (!currentSection) return true;
+  if (isPlayersHeading(row)) return currentSection.header.length === 1;
+  const hasOtherLabel = parseHeader(row).some((type) => type && type !== 'player');
+  if (hasOtherLabel && isPlayersHeading(currentSection.headerRow)) return true;
+  return !hasPlayerName(row, currentSection.header);
 }
 
 function splitSections(rows: readonly SourceRow[]): Section[] {
