@@ -2,13 +2,13 @@ import { getRootPath, type Membership } from '@varsity99/core';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { getAccountLimitsReference } from './accountLimits';
-import { deleteMembership } from './deleteMembership';
+import { deleteMembershipData } from './deleteMembershipData';
 import { requireNonOwner } from '../common/authorization';
 import type { CallContext } from '../common/callable';
 import { getCollection, getCollectionGroup } from '../common/collections';
 import { hasErrorCode } from '../common/errors';
 import { withdrawClaimRequest } from '../members/claimRequests';
-import { detachMembership } from '../members/memberships';
+import { detachMembership, getMembershipReference } from '../members/memberships';
 import { commitTeamChange, ignoreMissingTeam } from '../teams/teamChange';
 
 /** Lists the caller's active, removed and detached memberships in all teams. */
@@ -61,7 +61,10 @@ export async function handleDeleteAccount(context: CallContext): Promise<void> {
     await withdrawClaimRequests(context);
     memberships = await listMemberships(context);
     for (const membership of memberships) await ignoreMissingTeam(detachFromTeam(db, membership));
-    for (const membership of memberships) await deleteMembership(db, membership);
+    for (const membership of memberships) {
+      await deleteMembershipData(db, membership);
+      await getMembershipReference(db, membership.teamId, membership.id).delete();
+    }
   } while (memberships.length > 0);
 
   await deleteUser(context);

@@ -70,7 +70,7 @@ async function deleteLeaderboardScores(
   );
 }
 
-/** Deletes what `season` holds about a player whose membership is already detached. */
+/** Deletes what `season` holds about a player. Triggers can write more until the player is detached. */
 export async function deletePlayerSeasonData(
   db: Firestore,
   season: Season,

@@ -6,7 +6,13 @@ import {
   type AwardRecipient,
   type FeedPost,
 } from '@varsity99/core';
-import { FieldValue, GrpcStatus, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  GrpcStatus,
+  type Firestore,
+  type Query,
+  type Transaction,
+} from 'firebase-admin/firestore';
 
 import { getCollection, getTeamReference, type RecordReference } from '../common/collections';
 import { hasErrorCode } from '../common/errors';
@@ -19,6 +25,13 @@ export function hasBatchPost(award: Award): boolean {
 export function getPostReference(db: Firestore, award: Award): RecordReference<FeedPost> {
   const postId = hasBatchPost(award) ? award.batchId : award.id;
   return getCollection(db, getSeasonPath(award, 'feedPosts')).doc(postId);
+}
+
+/** Leaves out another giver's award that names the same `batchId`. */
+export function queryBatchAwards(db: Firestore, award: Award): Query<Award> {
+  return getCollection(db, getSeasonPath(award, 'awards'))
+    .where('batchId', '==', award.batchId)
+    .where('giverMembershipId', '==', award.giverMembershipId);
 }
 
 function createRecipient(award: Award): AwardRecipient {
@@ -72,15 +85,12 @@ export async function syncIndividualPost(
 /** Creates the post of a batch's unrevoked public awards, unless the post exists. */
 function createBatchPost(db: Firestore, firstAward: Award): Promise<void> {
   const reference = getPostReference(db, firstAward);
-  const batchQuery = getCollection(db, getSeasonPath(firstAward, 'awards'))
-    .where('batchId', '==', firstAward.id)
-    .where('giverMembershipId', '==', firstAward.giverMembershipId);
 
   return db.runTransaction(async (transaction) => {
     if ((await transaction.get(reference)).exists) return;
     const [teamSnapshot, batchSnapshot] = await Promise.all([
       transaction.get(getTeamReference(db, firstAward.teamId)),
-      transaction.get(batchQuery),
+      transaction.get(queryBatchAwards(db, firstAward)),
     ]);
     const membersById = teamSnapshot.data()?.membersById ?? {};
     const awards = batchSnapshot.docs

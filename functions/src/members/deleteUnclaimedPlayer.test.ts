@@ -9,6 +9,7 @@ import {
   createTestTeam,
   listSortedIds,
   markRemoved,
+  readMember,
 } from '../../../tests/support/teamFixtures';
 
 const backend = createBackend();
@@ -53,11 +54,19 @@ test('teammates keep a shared post', async () => {
 
 test('a repeated call completes an interrupted deletion', async () => {
   await giveAwards(backend, team, [player]);
-  expect(await interruptAfterWrites(1, () => callAs(team.head))).toBe(true);
+  expect(await interruptAfterWrites(3, () => callAs(team.head))).toBe(true);
 
   await callAs(team.head);
 
   expect(await findPathsContaining(backend, [player.membershipId])).toEqual([]);
+});
+
+test('an interrupted deletion leaves the player listed', async () => {
+  await giveAwards(backend, team, [player]);
+
+  await interruptAfterWrites(3, () => callAs(team.head));
+
+  expect((await readMember(backend, team, player)).status).toBe('removed');
 });
 
 test('a call for a deleted player succeeds', async () => {

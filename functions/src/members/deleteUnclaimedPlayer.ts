@@ -1,29 +1,39 @@
-import { isHeadCoachRole, type CallableInput } from '@varsity99/core';
+import { isHeadCoachRole, type CallableInput, type Membership } from '@varsity99/core';
 
 import { detachMembership, getMembershipReference } from './memberships';
-import { deleteMembership } from '../accounts/deleteMembership';
+import { deleteMembershipData } from '../accounts/deleteMembershipData';
 import { requireCaller } from '../common/authorization';
 import type { CallContext } from '../common/callable';
 import { createRefusal } from '../common/errors';
-import { commitTeamChange } from '../teams/teamChange';
+import { commitTeamChange, type TeamChange } from '../teams/teamChange';
 
 /**
- * Deletes all data of a removed player who has no account, and so cannot call `deleteAccount`. A
- * repeated call completes an interrupted one.
+ * Deletes all data of a removed player who has no account, and so cannot call `deleteAccount`. The
+ * player stays listed until their history is gone, so that an interrupted call can be repeated.
  */
 export async function handleDeleteUnclaimedPlayer(
   { db, userId }: CallContext,
   { teamId, membershipId }: CallableInput<'deleteUnclaimedPlayer'>,
 ): Promise<void> {
-  const detachedMembership = await commitTeamChange(db, teamId, async (change) => {
-    requireCaller(change.team, userId, isHeadCoachRole);
-    const membership = (await getMembershipReference(db, teamId, membershipId).get()).data();
-    if (!membership) return null;
-    if (membership.userId !== null || membership.status === 'active') {
+  const reference = getMembershipReference(db, teamId, membershipId);
+
+  async function readDeletableMembership({ team }: TeamChange): Promise<Membership | undefined> {
+    requireCaller(team, userId, isHeadCoachRole);
+    const membership = (await reference.get()).data();
+    if (membership && (membership.userId !== null || membership.status === 'active')) {
       throw createRefusal('notAllowed', `membershipId ${membershipId} is active or has an account`);
     }
-    detachMembership(change, membership);
     return membership;
+  }
+
+  const player = await commitTeamChange(db, teamId, readDeletableMembership);
+  if (!player) return;
+  await deleteMembershipData(db, player);
+  await commitTeamChange(db, teamId, async (change) => {
+    if (!(await readDeletableMembership(change))) return;
+    detachMembership(change, player);
+    change.batch.delete(reference);
   });
-  if (detachedMembership) await deleteMembership(db, detachedMembership);
+  // A pending award event may have written stats again before the membership was detached.
+  await deleteMembershipData(db, player);
 }

@@ -127,6 +127,15 @@ test("removeNote erases a closed season's note from the post and its awards, and
   expect(await listReportIds()).toEqual([]);
 });
 
+test('removeNote erases the note from every post of a small batch', async () => {
+  const players = await addUnclaimedPlayers(backend, team, 3);
+  const awards = await giveAwards(backend, team, players, { note: 'Passed the retake' });
+
+  await resolveReport(team.head, await writeReport(awards[1].id), 'removeNote');
+
+  expect(await listPosts(backend, team)).toMatchObject(Array(3).fill({ note: null }));
+});
+
 test('a call for a resolved report changes nothing', async () => {
   const { awards, reportId } = await giveReportedAward();
   await resolveReport(team.head, reportId, 'dismiss');

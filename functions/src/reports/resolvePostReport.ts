@@ -8,6 +8,7 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { requireActiveSeason, runHeadCoachTransaction } from '../awards/headCoachTransaction';
+import { removeBatchNote } from '../awards/removeBatchNote';
 import { writeRevocations } from '../awards/revocations';
 import type { CallContext } from '../common/callable';
 import { getCollection } from '../common/collections';
@@ -38,10 +39,8 @@ async function changeReportedPost(
     writeRevocations(transaction, snapshots, now);
     return;
   }
-  transaction.update(postReference, { note: null });
-  for (const { exists, ref } of snapshots) {
-    if (exists) transaction.update(ref, { note: null });
-  }
+  const award = snapshots.find(({ exists }) => exists)?.data();
+  if (award) await removeBatchNote(db, transaction, award);
 }
 
 /** Applies `action` to the reported post and all its awards, and deletes every report of it. */

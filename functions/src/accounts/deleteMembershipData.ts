@@ -4,10 +4,9 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { deleteInPages } from './deleteInPages';
 import { deletePlayerSeasonData, removeFromGroups } from './deletePlayerData';
 import { getCollection } from '../common/collections';
-import { getMembershipReference } from '../members/memberships';
 
-/** Deletes a detached membership and its data. The awards that a staff member gave stay. */
-export async function deleteMembership(
+/** Deletes what refers to a membership. The awards that a staff member gave stay. */
+export async function deleteMembershipData(
   db: Firestore,
   { id, teamId, role }: Membership,
 ): Promise<void> {
@@ -24,5 +23,4 @@ export async function deleteMembership(
   if (role === 'player') await removeFromGroups(db, teamId, id);
   const reports = getCollection(db, getTeamPath(teamId, 'postReports'));
   await deleteInPages(reports.where('reporterMembershipId', '==', id));
-  await getMembershipReference(db, teamId, id).delete();
 }
