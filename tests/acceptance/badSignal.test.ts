@@ -113,6 +113,24 @@ test('a toast that offers Retry has a close button', async () => {
   await waitFor(() => expect(screen.queryByText(UNREACHABLE_MESSAGE)).toBeNull());
 });
 
+test('Retry sends a failed bulk award after the background has cleared its preset', async () => {
+  await openEmptyFeed();
+  await openTab('Roster');
+  await tapControl(/^Select/);
+  await tapControl('Select all');
+  await tapControl('+2 Morning lift', 'radio');
+  network.refuse();
+  await tapControl(/^Award .* to 1 player$/);
+  await screen.findByText(UNREACHABLE_MESSAGE);
+  network.restore();
+  resumeFromBackground();
+  await screen.findByText('Custom award');
+  await tapControl('Retry');
+
+  await screen.findByText('+2 Performance to Jordan Lee');
+  expect(await listAwards(backend, team)).toMatchObject([{ note: 'Morning lift' }]);
+});
+
 test('an Undo whose reply is lost succeeds on Retry', async () => {
   await fillAwardForm();
   await tapControl('Award 5 points');

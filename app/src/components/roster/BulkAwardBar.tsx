@@ -3,6 +3,7 @@ import {
   getPresetContent,
   listMembershipIds,
   type Member,
+  type Preset,
 } from '@varsity99/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -38,9 +39,10 @@ export function BulkAwardBar({
   const hiddenCount = count - filterPlayersByIds(visiblePlayers, membershipIds).length;
 
   const submitAward = useAwardSubmission(mode.resetMode);
-  const submitAction = useAction(async () => {
-    if (preset) await submitAward({ ...getPresetContent(preset), membershipIds });
-  });
+  // The preset can be cleared while Retry is on screen.
+  const submitAction = useAction((submittedPreset: Preset) =>
+    submitAward({ ...getPresetContent(preset ?? submittedPreset), membershipIds }),
+  );
 
   function openAwardForm(): void {
     navigation.navigate('AwardPoints', { membershipIds });
@@ -70,7 +72,7 @@ export function BulkAwardBar({
           label={getText('roster.awardSelection', { preset: formatPreset(preset), count })}
           isDisabled={count === 0}
           isLoading={submitAction.isPending}
-          onPress={submitAction.run}
+          onPress={() => submitAction.run(preset)}
         />
       ) : (
         <AppButton
