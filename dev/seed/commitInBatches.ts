@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@varsity99/core';
 import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
 
 const RECORDS_PER_COMMIT = 500;
@@ -8,11 +9,9 @@ export async function commitInBatches<T>(
   records: readonly T[],
   writeRecord: (batch: WriteBatch, record: T) => void,
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < records.length; startIndex += RECORDS_PER_COMMIT) {
+  for (const chunk of splitIntoChunks(records, RECORDS_PER_COMMIT)) {
     const batch = db.batch();
-    for (const record of records.slice(startIndex, startIndex + RECORDS_PER_COMMIT)) {
-      writeRecord(batch, record);
-    }
+    for (const record of chunk) writeRecord(batch, record);
     await batch.commit();
   }
 }

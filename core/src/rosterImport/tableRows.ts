@@ -32,7 +32,6 @@ type Header = (ColumnType | undefined)[];
 /** A header row and the rows up to the next one. */
 interface Section {
   headerRow: SourceRow;
-  header: Header;
   rows: SourceRow[];
 }
 
@@ -81,10 +80,12 @@ function isPlayersHeading(row: SourceRow): boolean {
 function isSectionStart(row: SourceRow, currentSection: Section | undefined): boolean {
   if (!isHeaderRow(row)) return false;
   if (!currentSection) return true;
-  if (isPlayersHeading(row)) return currentSection.header.length === 1;
+  const currentHeader = parseHeader(currentSection.headerRow);
+  const isSubheading = isPlayersHeading(row) && currentHeader.length > 1;
+  if (isSubheading) return false;
   const hasOtherLabel = parseHeader(row).some((type) => type && type !== 'player');
   if (hasOtherLabel && isPlayersHeading(currentSection.headerRow)) return true;
-  return !hasPlayerName(row, currentSection.header);
+  return !hasPlayerName(row, currentHeader);
 }
 
 function splitSections(rows: readonly SourceRow[]): Section[] {
@@ -92,7 +93,7 @@ function splitSections(rows: readonly SourceRow[]): Section[] {
   for (const row of rows) {
     const section = sections.at(-1);
     if (isSectionStart(row, section)) {
-      sections.push({ headerRow: row, header: parseHeader(row), rows: [] });
+      sections.push({ headerRow: row, rows: [] });
     } else {
       section?.rows.push(row);
     }
@@ -101,7 +102,7 @@ function splitSections(rows: readonly SourceRow[]): Section[] {
 }
 
 /** Leaves out a First or Last column if the Name column includes its words in most rows. */
-function selectNameColumns({ header, rows }: Section): ColumnType[] {
+function selectNameColumns(header: Header, rows: readonly SourceRow[]): ColumnType[] {
   const nameColumns = listNameColumns(header);
   if (!nameColumns.includes('name')) return nameColumns;
   const wholeNameRows = rows.filter(({ cells }) => {
@@ -112,11 +113,11 @@ function selectNameColumns({ header, rows }: Section): ColumnType[] {
   return wholeNameRows.length > rows.length / 2 ? ['name'] : nameColumns;
 }
 
-function readSection(section: Section, options: ListOptions): PlayerRow[] {
-  const { header, rows } = section;
+function readSection({ headerRow, rows }: Section, options: ListOptions): PlayerRow[] {
+  const header = parseHeader(headerRow);
   if (header.length === 1) return readListRows(rows, options);
 
-  const nameColumns = selectNameColumns(section);
+  const nameColumns = selectNameColumns(header, rows);
   const isYear = (text: string): boolean => parseGradYear(text, options.schoolEndYear) !== null;
   // Beside a Jersey column, a "#" column is a row counter.
   const jerseyColumn = header.includes('jersey') ? 'jersey' : 'number';
@@ -144,8 +145,8 @@ export function findHeaderError(rows: readonly SourceRow[]): RosterError | null 
       .find((row) => parseHeader(row).some(Boolean));
     return labelRow ? { rowNumber: labelRow.rowNumber, errorCode: 'missingNameColumn' } : null;
   }
-  const section = sections.find(({ header }) =>
-    header.some((type, index) => type && header.indexOf(type) !== index),
+  const section = sections.find(({ headerRow }) =>
+    parseHeader(headerRow).some((type, index, header) => type && header.indexOf(type) !== index),
   );
   return section ? { rowNumber: section.headerRow.rowNumber, errorCode: 'duplicateColumn' } : null;
 }

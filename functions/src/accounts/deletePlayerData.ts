@@ -1,6 +1,7 @@
 import {
   getSeasonPath,
   getTeamPath,
+  splitIntoChunks,
   type Award,
   type Season,
   type SeasonKey,
@@ -30,8 +31,7 @@ async function deletePosts(
   const reactions = getCollection(db, getSeasonPath(seasonKey, 'reactions'));
   const reports = getCollection(db, getTeamPath(seasonKey.teamId, 'postReports'));
 
-  for (let index = 0; index < postIds.length; index += MAX_IN_FILTER_SIZE) {
-    const chunkIds = postIds.slice(index, index + MAX_IN_FILTER_SIZE);
+  for (const chunkIds of splitIntoChunks(postIds, MAX_IN_FILTER_SIZE)) {
     const batch = db.batch();
     for (const postId of chunkIds) batch.delete(posts.doc(postId));
     await batch.commit();

@@ -1,4 +1,4 @@
-import { getSeasonPath, type Award, type SeasonKey } from '@varsity99/core';
+import { getSeasonPath, splitIntoChunks, type Award, type SeasonKey } from '@varsity99/core';
 import {
   Timestamp,
   type DocumentSnapshot,
@@ -30,14 +30,14 @@ export async function revokeAwardsOfGiver(
   now: number,
 ): Promise<void> {
   const awards = getCollection(db, getSeasonPath(seasonKey, 'awards'));
-  const { docs: awardKeys } = await awards
+  const unrevokedAwards = await awards
     .where('giverMembershipId', '==', giverMembershipId)
     .where('revokedAt', '==', null)
     .select()
     .get();
 
-  for (let index = 0; index < awardKeys.length; index += PAGE_SIZE) {
-    const references = awardKeys.slice(index, index + PAGE_SIZE).map(({ id }) => awards.doc(id));
+  for (const page of splitIntoChunks(unrevokedAwards.docs, PAGE_SIZE)) {
+    const references = page.map(({ id }) => awards.doc(id));
     await db.runTransaction(async (transaction) => {
       const team = (await transaction.get(getTeamReference(db, seasonKey.teamId))).data();
       if (team?.activeSeasonId !== seasonKey.seasonId) return;

@@ -1,11 +1,17 @@
-import { isHeadCoachRole, type CallableInput, type Membership } from '@varsity99/core';
+import {
+  isHeadCoachRole,
+  type CallableInput,
+  type Membership,
+  type TeamRecord,
+} from '@varsity99/core';
 
 import { detachMembership, getMembershipReference } from './memberships';
 import { deleteMembershipData } from '../accounts/deleteMembershipData';
 import { requireCaller } from '../common/authorization';
 import type { CallContext } from '../common/callable';
+import { getTeamReference } from '../common/collections';
 import { createRefusal } from '../common/errors';
-import { commitTeamChange, type TeamChange } from '../teams/teamChange';
+import { commitTeamChange } from '../teams/teamChange';
 
 /**
  * Deletes all data of a removed player who has no account, and so cannot call `deleteAccount`. The
@@ -17,7 +23,7 @@ export async function handleDeleteUnclaimedPlayer(
 ): Promise<void> {
   const reference = getMembershipReference(db, teamId, membershipId);
 
-  async function readDeletableMembership({ team }: TeamChange): Promise<Membership | undefined> {
+  async function readDeletableMembership(team: TeamRecord): Promise<Membership | undefined> {
     requireCaller(team, userId, isHeadCoachRole);
     const membership = (await reference.get()).data();
     if (membership && (membership.userId !== null || membership.status === 'active')) {
@@ -26,11 +32,12 @@ export async function handleDeleteUnclaimedPlayer(
     return membership;
   }
 
-  const player = await commitTeamChange(db, teamId, readDeletableMembership);
+  const initialTeam = (await getTeamReference(db, teamId).get()).data();
+  const player = initialTeam && (await readDeletableMembership(initialTeam));
   if (!player) return;
   await deleteMembershipData(db, player);
   await commitTeamChange(db, teamId, async (change) => {
-    if (!(await readDeletableMembership(change))) return;
+    if (!(await readDeletableMembership(change.team))) return;
     detachMembership(change, player);
     change.batch.delete(reference);
   });

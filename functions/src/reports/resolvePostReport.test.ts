@@ -112,19 +112,28 @@ test("a closed season's post cannot be revoked", async () => {
   expect(await readRevocationTimes(backend, awards)).toEqual([null]);
 });
 
-test("removeNote erases a closed season's note from the post and its awards, and keeps the points", async () => {
-  const players = await addUnclaimedPlayers(backend, team, 6);
-  const [award] = await giveAwards(backend, team, players, { note: 'Passed the retake' });
-  const reportId = await writeReport(award.id);
-  await closeSeason(backend, team);
+describe("removeNote on a closed season's team post", () => {
+  beforeEach(async () => {
+    const players = await addUnclaimedPlayers(backend, team, 6);
+    const [award] = await giveAwards(backend, team, players, { note: 'Passed the retake' });
+    const reportId = await writeReport(award.id);
+    await closeSeason(backend, team);
+    await resolveReport(team.head, reportId, 'removeNote');
+  });
 
-  await resolveReport(team.head, reportId, 'removeNote');
+  test('erases the note from the post and its awards', async () => {
+    expect(await listPosts(backend, team)).toMatchObject([{ note: null }]);
+    expect(await listAwards(backend, team)).toMatchObject(Array(6).fill({ note: null }));
+  });
 
-  expect(await listPosts(backend, team)).toMatchObject([{ note: null, points: 10 }]);
-  expect(await listAwards(backend, team)).toMatchObject(
-    Array(6).fill({ note: null, revokedAt: null }),
-  );
-  expect(await listReportIds()).toEqual([]);
+  test('keeps the points', async () => {
+    expect(await listPosts(backend, team)).toMatchObject([{ points: 10 }]);
+    expect(await listAwards(backend, team)).toMatchObject(Array(6).fill({ revokedAt: null }));
+  });
+
+  test('deletes the report', async () => {
+    expect(await listReportIds()).toEqual([]);
+  });
 });
 
 test('removeNote erases the note from every post of a small batch', async () => {

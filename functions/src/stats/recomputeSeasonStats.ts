@@ -1,4 +1,4 @@
-import { getSeasonPath, type SeasonKey } from '@varsity99/core';
+import { getSeasonPath, splitIntoChunks, type SeasonKey } from '@varsity99/core';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { parseLedgerAwards, readLedger } from './ledger';
@@ -28,8 +28,7 @@ export async function recomputeSeasonStats(
   now: number,
 ): Promise<void> {
   const ledgers = await getCollection(db, getSeasonPath(seasonKey, 'awardLedgers')).select().get();
-  for (let index = 0; index < ledgers.size; index += CONCURRENT_PLAYER_COUNT) {
-    const chunk = ledgers.docs.slice(index, index + CONCURRENT_PLAYER_COUNT);
+  for (const chunk of splitIntoChunks(ledgers.docs, CONCURRENT_PLAYER_COUNT)) {
     await Promise.all(chunk.map(({ id }) => recomputePlayerStats(db, seasonKey, id, now)));
   }
 }
