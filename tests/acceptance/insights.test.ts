@@ -16,6 +16,7 @@ import {
 import { tapControl } from './support/gestures';
 import { launchIntoTab } from './support/navigation';
 import { backend } from './support/phone';
+import { resetPhoneClock, setPhoneClock } from './support/phoneClock';
 import { waitForSharedFile } from './support/shareSheet';
 import { writeStats } from '../support/statsFixtures';
 
@@ -27,12 +28,13 @@ beforeEach(() => jest.clearAllMocks());
 describe('a coach', () => {
   let team;
   let players;
+  let now;
 
   /** Players 001 and 002 have points this week and a streak that is due. 004 and 005 have no awards. */
   async function createTeamWithStats(tier = 'full') {
     team = await createTestTeam(backend, { tier, timeZone: getMiddayTimeZone() });
     players = await addUnclaimedPlayers(backend, team, 5);
-    const now = Date.now();
+    now = Date.now();
     const recentStats = {
       categoryPoints: { performance: 6, classroom: 2, program: 2, citizen: 0 },
       weekPoints: 10,
@@ -74,13 +76,15 @@ describe('a coach', () => {
 
   test('awards an overlooked player, and adds one of the form’s three suggestions', async () => {
     await createTeamWithStats();
+    // The label counts calendar days, so midnight must not pass during the test.
+    setPhoneClock(new Date(now).toISOString());
     await launchIntoTab(team.head, 'Insights');
     await tapControl('Award Player 004');
 
     expect(await screen.findAllByRole('button', { name: /^Add Player/ })).toHaveLength(3);
     expect(screen.getByRole('button', { name: /^Add Player 004/ })).toBeDisabled();
-    // It reads 13 if midnight has passed since the stats were written.
-    await tapControl(/^Add Player 003\. Last individual award: 1[23] days ago$/);
+    await tapControl('Add Player 003. Last individual award: 12 days ago');
+    resetPhoneClock();
     await expectSubmittedRecipients(players.slice(2, 4));
     expect(await screen.findByText('4 of 5 recognized this week')).toBeVisible();
   });

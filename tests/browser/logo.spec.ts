@@ -41,9 +41,11 @@ async function uploadLogo(page, team, logoFile) {
   await (await fileChooser).setFiles(logoFile);
   await findControl(page, 'Remove logo').waitFor();
   await fillField(page, 'Primary color', '#0B3D91');
-  await tapControl(page, 'Save');
-  // Only a successful save returns to Team Settings.
-  await findControl(page, 'Name, logo and colors').waitFor();
+  // The toast shows for 4 s, so the wait starts before the tap.
+  await Promise.all([
+    page.getByText('Saved for the whole team').waitFor(),
+    tapControl(page, 'Save'),
+  ]);
 }
 
 test('a 2 MB PNG is cropped square, scaled to 256 px and saved', async ({ page }) => {
