@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { giveAwards, listAwards } from '../support/awardFixtures';
@@ -104,6 +106,14 @@ test('leaving the form after a lost reply asks first, also without a note', asyn
   await tapControl('Back');
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  expect(screen.getByText(/it may have gone through/)).toBeOnTheScreen();
+});
+
+test('a toast that offers Retry stays beyond the 8 s of other toasts', async () => {
+  await submitWithLostReply();
+  await sleep(10_000);
+
+  expect(screen.getByText(UNREACHABLE_MESSAGE)).toBeOnTheScreen();
 });
 
 test('a toast that offers Retry has a close button', async () => {

@@ -6,6 +6,7 @@ import { getText } from '../translations';
 
 interface DiscardGuardProps {
   hasChanges: boolean;
+  message?: string;
   /**
    * Set it after a save, in place of calling `goBack`, to close the screen without confirmation.
    */
@@ -15,6 +16,7 @@ interface DiscardGuardProps {
 /** Asks before the user leaves a screen with unsaved input. */
 export function DiscardGuard({
   hasChanges,
+  message = getText('discard.message'),
   shouldClose = false,
 }: DiscardGuardProps): ReactElement | null {
   const navigation = useNavigation();
@@ -29,7 +31,7 @@ export function DiscardGuard({
   return (
     <ConfirmDialog
       title={getText('discard.title')}
-      message={getText('discard.message')}
+      message={message}
       confirmLabel={getText('discard.confirm')}
       cancelLabel={getText('discard.cancel')}
       isDestructive

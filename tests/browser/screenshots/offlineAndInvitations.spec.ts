@@ -70,6 +70,8 @@ test('failed award and saved data on a weak connection', async ({ page }) => {
   await page.route(/firestore|\/documents/, (route) => route.abort());
   await tapControl(page, 'Award 5 points');
   await captureScreen(page, 'head/failed-award', 'Retry', CURRENT_COLORS);
+  await tapControl(page, 'Back');
+  await captureScreen(page, 'head/discard-award', 'Discard changes?', CURRENT_COLORS);
   await page.reload();
   await captureScreen(page, 'head/weak-connection', /^Weak connection/, CURRENT_COLORS);
 });

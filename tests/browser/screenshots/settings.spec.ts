@@ -69,7 +69,8 @@ test('reported posts, removed staff and seasons', async ({ page }) => {
     [
       [[], 'head/removed-staff', 'Revoke awards'],
       [['Back', /^Reported posts/], 'head/reported-posts', 'Revoke award'],
-      [['Back', 'Back'], 'head/settings-with-reports', '1 to review'],
+      [['Remove note'], 'head/remove-note', 'Remove this note?'],
+      [['Cancel', 'Back', 'Back'], 'head/settings-with-reports', '1 to review'],
       [['Seasons'], 'head/seasons', 'In progress'],
       [['End season'], 'head/end-season', 'End it'],
       [['End it'], 'head/between-seasons', 'Between seasons'],

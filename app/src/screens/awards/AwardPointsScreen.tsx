@@ -70,7 +70,11 @@ export function AwardPointsScreen({ route }: ScreenProps<'AwardPoints'>): ReactE
         />
       </Card>
       <AwardContentFields {...awardForm} />
-      <DiscardGuard hasChanges={hasChanges} shouldClose={isSaved} />
+      <DiscardGuard
+        hasChanges={hasChanges}
+        message={isUnconfirmed ? getText('discard.unconfirmedAward') : undefined}
+        shouldClose={isSaved}
+      />
     </ScrollScreen>
   );
 }
